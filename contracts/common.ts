@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const dateTimeSchema = z.iso.datetime({ offset: true });
+
+export const coordinateSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type Coordinate = z.infer<typeof coordinateSchema>;
+
+const queryNumberSchema = z.string().trim().min(1).transform(Number);
+
+export const coordinateQuerySchema = z.object({
+  lat: queryNumberSchema.pipe(coordinateSchema.shape.lat),
+  lon: queryNumberSchema.pipe(coordinateSchema.shape.lon),
+});
