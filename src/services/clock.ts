@@ -1,0 +1,10 @@
+import type { Unsubscribe } from './subscription';
+
+export interface Clock {
+  /** Returns milliseconds since the Unix epoch. */
+  getNow(): number;
+  /** Returns the device's current IANA time zone. Cheap enough to call on every tick. */
+  getTimeZone(): string;
+  /** Calls `listener` once a second while JS timers run. */
+  subscribeToTicks(listener: () => void): Unsubscribe;
+}
