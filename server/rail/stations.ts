@@ -1,0 +1,15 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Coordinate } from '@contracts/common';
+
+export interface Station extends Coordinate {
+  /** Without the suffix 駅. Distant stations can share a name. */
+  name: string;
+  /** Former names and other spellings. */
+  aliases: string[];
+  lineNames: string[];
+}
+
+export function loadStations(): Station[] {
+  return JSON.parse(readFileSync(join(__dirname, '../data/rail/stations.json'), 'utf8'));
+}
