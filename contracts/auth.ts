@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MIN = 10;
 
 /** NFKC converts the full-width characters of a Japanese keyboard to ASCII. */
 export const emailSchema = z

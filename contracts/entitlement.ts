@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateTimeSchema } from './common';
+import { dateTimeSchema, timestampSchema } from './common';
 
 export const TRIAL_DURATION_DAYS = 7;
 
@@ -12,3 +12,11 @@ export const entitlementSchema = z.object({
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const receiptRequestSchema = z.object({ receipt: z.string().min(1).max(20_000) });
+
+/** The content of a verified receipt. */
+export const purchaseSchema = z.object({
+  purchaseId: z.string().min(1),
+  source: entitlementSchema.shape.source.exclude(['none']),
+  expiresAt: timestampSchema,
+});
+export type Purchase = z.infer<typeof purchaseSchema>;

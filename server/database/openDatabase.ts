@@ -11,7 +11,11 @@ export function openDatabase(databasePath: string): Database {
   mkdirSync(dirname(databasePath), { recursive: true });
   const database = new Sqlite(databasePath);
   database.pragma('journal_mode = WAL');
+  // FULL flushes each commit, so that an acknowledged write survives a power failure.
+  database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Overwrites deleted rows, which otherwise stay readable in the file's free pages.
+  database.pragma('secure_delete = ON');
   database.transaction(() => applyMigrations(database)).immediate();
   return database;
 }

@@ -19,6 +19,8 @@ export interface RouteContext {
 
 declare module 'fastify' {
   interface FastifyRequest {
+    /** True when the request holds the bearer token of an unexpired session. */
+    isAuthenticated: boolean;
     /** Set by the bearer token hook on every protected route. */
     accountId: number;
   }
