@@ -1,0 +1,3 @@
+import type { DeviceServices } from '~/services/deviceServices';
+
+export type LogError = DeviceServices['logError'];
