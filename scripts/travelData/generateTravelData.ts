@@ -1,25 +1,19 @@
 // Usage: npm run generate:travel
+// Rebuilds the JSON tables in server/data/rail and server/data/road.
 import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { lines } from 'japan-train-data';
-import { calculateDistanceKm } from '@server/geo/distance';
-import type { Station } from '@server/rail/stations';
+import { LINES_PATH } from '@server/rail/lines';
+import { STATIONS_PATH } from '@server/rail/stations';
+import { buildStations } from './buildStations';
+import { updateLines } from './lineUpdates';
+import { readPackageLines } from './packageLines';
 
-const SAME_STATION_RADIUS_KM = 1;
-
-const stations: Station[] = [];
-for (const line of new Map(lines.map((entry) => [entry.id, entry])).values()) {
-  for (const { name, location } of line.stations) {
-    const coordinate = { lat: location.lat, lon: location.lng };
-    const station = stations.find(
-      (entry) =>
-        entry.name === name.ja && calculateDistanceKm(entry, coordinate) < SAME_STATION_RADIUS_KM,
-    );
-    if (station) station.lineNames.push(line.name.ja);
-    else stations.push({ name: name.ja, ...coordinate, aliases: [], lineNames: [line.name.ja] });
-  }
+/** Writes one row per line of text, which keeps diffs readable. */
+function writeJsonTable(filePath: string, rows: unknown[]): void {
+  writeFileSync(filePath, `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`);
+  console.log(`${filePath}: ${rows.length} rows`);
 }
-writeFileSync(
-  join(__dirname, '../../server/data/rail/stations.json'),
-  `[\n${stations.map((station) => JSON.stringify(station)).join(',\n')}\n]\n`,
-);
+
+const updatedLines = updateLines(readPackageLines());
+const stations = buildStations(updatedLines);
+writeJsonTable(LINES_PATH, updatedLines.lines);
+writeJsonTable(STATIONS_PATH, stations);

@@ -10,6 +10,8 @@ export interface Station extends Coordinate {
   lineNames: string[];
 }
 
+export const STATIONS_PATH = join(__dirname, '../data/rail/stations.json');
+
 export function loadStations(): Station[] {
-  return JSON.parse(readFileSync(join(__dirname, '../data/rail/stations.json'), 'utf8'));
+  return JSON.parse(readFileSync(STATIONS_PATH, 'utf8'));
 }
