@@ -1,0 +1,7 @@
+export {
+  millisecondsInDay as DAY_MS,
+  millisecondsInHour as HOUR_MS,
+  millisecondsInMinute as MINUTE_MS,
+  millisecondsInSecond as SECOND_MS,
+  minutesInDay as MINUTES_PER_DAY,
+} from 'date-fns/constants';
