@@ -1,15 +1,34 @@
-import { butlerTaskParamsSchema, butlerTaskUpdateSchema } from '@contracts/butler';
+import {
+  butlerPlanSchema,
+  butlerRequestSchema,
+  butlerTaskParamsSchema,
+  butlerTaskUpdateSchema,
+} from '@contracts/butler';
+import { readEntitlement } from '@server/entitlement/entitlementStore';
 import { HttpError } from '@server/http/HttpError';
 import type { ApiServer, RouteContext } from '@server/http/types';
 import { updateTaskDone } from './butlerStore';
+import { generatePlan } from './generatePlan';
 
-export function registerButlerRoutes(app: ApiServer, { database }: RouteContext): void {
+export function registerButlerRoutes(app: ApiServer, { database, getNow }: RouteContext): void {
+  app.post(
+    '/butler/generate',
+    { schema: { body: butlerRequestSchema, response: { 200: butlerPlanSchema } } },
+    async ({ accountId, body }) => {
+      const now = getNow();
+      if (!readEntitlement(database, accountId, now).premium) {
+        throw new HttpError('premium_required', 'The butler requires a premium entitlement');
+      }
+      return generatePlan(database, accountId, body, now);
+    },
+  );
+
   app.patch(
     '/butler/tasks/:id',
     { schema: { params: butlerTaskParamsSchema, body: butlerTaskUpdateSchema } },
-    (request, reply) => {
-      if (!updateTaskDone(database, request.accountId, request.params.id, request.body.done)) {
-        throw new HttpError('not_found', `No butler task has id ${request.params.id}`);
+    async ({ accountId, params, body }, reply) => {
+      if (!updateTaskDone(database, accountId, params.id, body.done)) {
+        throw new HttpError('not_found', `No butler task has id ${params.id}`);
       }
       return reply.code(204).send();
     },

@@ -1,0 +1,92 @@
+// Patterns match a title after NFKC normalisation and lowercasing. Hiragana and katakana are
+// interchangeable. In each table the first match wins, so a specific kind precedes a general one.
+
+/** Activities that need the user somewhere else, unless the event is online. */
+export const OUTING_PATTERNS = {
+  funeral: /葬儀|葬式|告別式|通夜|法事|法要|[回周]忌|四十九日|納骨/,
+  wedding: /結婚式|披露宴|挙式|ウ[ェエ]ディング|\bwedding\b/,
+  interviewing: /面接(官|担当|対応|同席)|(候補者|応募者)\S{0,3}面[接談]/,
+  interview: /面接|カジュアル面談|[次終]選考|(会社|企業)説明会|合説|o[bg]訪問|job interview/,
+  exam: /試験|入試|模試|受験|考査|検定|[英漢]検|toeic|toefl|ielts|(期末|中間|定期|共通|実力|小)テスト/,
+  presentation:
+    /プレゼン(?!ト)|登壇|報告会|(研究|成果|卒論|修論|学会|ゼミ|中間|最終)発表|presentation/,
+  clientVisit:
+    /商談|客先(打ち?合|会議|mtg)?|往訪|[社様先客業]へ?\s?訪問|外回り|アポ(?!ロ)|挨拶(回|まわ)り/,
+  ceremony: /(入学|卒業|入園|卒園|入社|内定|成人|表彰|授賞)式|式典|七五三|宮参り/,
+  schoolOuting: /運動会|体育祭|遠足|校外学習|社会科見学|芋(掘|ほ)り/,
+  schoolVisit: /参観|保護者(会|面談)|[三二]者(面|懇)談|学級懇談|\bpta|学芸会|お?遊戯会|学校説明会/,
+  vet: /動物病院|獣医|狂犬病|トリミング|(犬|猫|ペット)の?\s?(病院|通院|ワクチン|予防接種)/,
+  sickVisit: /見舞い?(?!金)/,
+  dentist: /歯医者|はいしゃ|歯科|デンタル|抜歯|親知らず|dentist/,
+  vaccination: /予防(接種|注射)|ワクチン/,
+  checkup:
+    /健康診断|人間ドッ[クグ]|(?<!(妊婦|[歳才月]半?児?|乳幼?児|産後)\s?)健診|[胃腸]カメラ|内視鏡/,
+  hospital:
+    /病院|医院|クリニック|通院|診察|受診|[検健]診|(内|外|眼|皮膚|皮フ|耳鼻|咽喉|小児|婦人)科|リハビリ/,
+  spectating:
+    /観戦|(?<!ド)ライ[ブヴ](?!ラリ)|\blive\b|コンサート|フェス|観劇|ミュージカル|演奏会|公演|映画/,
+  golf: /ゴルフ|\bgolf\b|打ちっ(ぱな|放)し/,
+  outdoor:
+    /登山|山登り|ハイキング|(?<!ブート)キャンプ|(?<!お)釣り|\bbbq\b|バーベキュー|(?<!ウ[イィ])スキー(?![マム])|スノボ/,
+  sport:
+    /ジム(?![ニシ])|\bgym\b|筋トレ|ヨガ|ピラティス|テニス|サッカー|フットサル|野球|バスケ(?!ット$)|バレー|バ[ドト]ミントン|卓球|水泳|スイミング|プール|(?<!プ)ランニング(?!コスト)|ジョギング|マラソン|試合|朝練/,
+  seminar: /研修|セミナー|ウェビナー|講習|講演|勉強会|学会|展示会|カンファレンス|ワークショップ/,
+  lesson: /授業|講義|ゼミ|[1-7]限|レッスン|英会話|稽古|塾|教習/,
+  paperwork:
+    /役所|役場|税務署|年金事務所|ハローワーク|免許証?の?\s?更新|(パスポート|マイナ\S*)の?\s?(申請|受|更新)/,
+  salon: /美容[院室]|床屋|散髪|理[容髪]|ヘア(カット|カラー|サロン)/,
+  dining:
+    /会食|飲み(会|$|\s|@)|[歓送]迎会|送別会|忘年会|新年会|懇親会|同窓会|女子会|食事会|宴会|接待|ディナー|(?<![ブフ])ランチ(?!ャ)|(?<!アップ|バリ)デート|dinner|lunch/,
+} satisfies Record<string, RegExp>;
+
+/** Activities that start on time but may take place at home. */
+export const APPOINTMENT_PATTERNS = {
+  moving: /引っ?越/,
+  meeting:
+    /会議|打ち?合|うちあわせ|ミーティング|mtg|meeting|1\s?on\s?1|面談|定例|朝会|朝礼|キックオフ|レビュー/,
+  shift: /出勤|出社|(?<![ロガラ])バイト|パート(?![ナ\d])|シフト|[早遅]番|[日夜]勤|当直/,
+} satisfies Record<string, RegExp>;
+
+/** Calendar entries that do not occupy the user. */
+export const REMINDER_PATTERNS = {
+  lunchBox: /弁当/,
+  garbage: /(?<![人い])ゴミ(?![箱袋拾])|資源回収|古紙回収/,
+  anniversary: /誕生[日会]|(?<!(建国|憲法|創立|開校))記念日|バースデ[ーイ]|birthday|[母父]の日/,
+  deadline: /締め?切|〆切?|しめきり|納期|提出|期限/,
+  delivery:
+    /宅配|宅急便|配達|(荷物|家具|家電)の?\s?(受け?取|搬入)|(ガス|消防|設備|排水管)\S{0,2}(点検|清掃)/,
+} satisfies Record<string, RegExp>;
+
+/** A trip and its transport add to the activity: 「福岡出張 ANA241 商談」 has three kinds. */
+export const TRIP_PATTERNS = {
+  businessTrip: /出張(?![所費買])/,
+  vacation: /旅行(?!会社|代理店)|帰省|合宿|[\d一二三]泊/,
+} satisfies Record<string, RegExp>;
+
+export const TRANSPORT_PATTERNS = {
+  overseas:
+    /国際線|出国|渡航|(海外|ハワイ|グアム|韓国|ソウル|台湾|台北|上海|北京|香港|タイ|バンコク|ベトナム|シンガポール|インド|アメリカ|米国|ヨーロッパ|欧州|ロンドン|パリ|ドイツ)へ?\s?(出張|旅行|行き)/,
+  flight:
+    /フライト|飛行機|搭乗|空港(?!線)|flight|\b(ana|jal|nh|jl)\s?\d{2,4}|(羽田|成田|伊丹|関空)\s?[\d:]*\s?(発|→)/,
+  shinkansen:
+    /新幹線|(のぞみ|ひかり|こだま|はやぶさ|かがやき|やまびこ|みずほ|さくら)\s?\d+(号|$|\s)/,
+} satisfies Record<string, RegExp>;
+
+export type EventKind =
+  | keyof typeof OUTING_PATTERNS
+  | keyof typeof APPOINTMENT_PATTERNS
+  | keyof typeof REMINDER_PATTERNS
+  | keyof typeof TRIP_PATTERNS
+  | keyof typeof TRANSPORT_PATTERNS;
+
+export function isTravelKind(kind: EventKind): boolean {
+  return kind in TRIP_PATTERNS || kind in TRANSPORT_PATTERNS;
+}
+
+export function isOutingKind(kind: EventKind): boolean {
+  return kind in OUTING_PATTERNS || isTravelKind(kind);
+}
+
+export function isReminderKind(kind: EventKind): boolean {
+  return kind in REMINDER_PATTERNS;
+}

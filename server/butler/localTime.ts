@@ -1,0 +1,48 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays, format, formatISO, parseISO } from 'date-fns';
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+
+/** Times that the planner chooses freely are multiples of five minutes. */
+const TIME_STEP_MS = 5 * millisecondsInMinute;
+
+export function convertMinutesToMs(minutes: number): number {
+  return minutes * millisecondsInMinute;
+}
+
+/** Returns the timestamp at which clocks in `timeZone` show `hour`:00 on the ISO date `date`. */
+export function getLocalHourAt(date: string, hour: number, timeZone: string): number {
+  const [year, month, day] = date.split('-').map(Number);
+  return new TZDate(year, month - 1, day, hour, timeZone).getTime();
+}
+
+export function getLocalDate(timestamp: number, timeZone: string): string {
+  return formatISO(new TZDate(timestamp, timeZone), { representation: 'date' });
+}
+
+export function shiftDate(date: string, dayCount: number): string {
+  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+}
+
+/** Returns ISO 8601 text with the offset of `timeZone`. */
+export function formatDateTime(timestamp: number, timeZone: string): string {
+  return formatISO(new TZDate(timestamp, timeZone));
+}
+
+export function formatLocalTime(timestamp: number, timeZone: string): string {
+  return format(new TZDate(timestamp, timeZone), 'H:mm');
+}
+
+export function formatMinutes(durationMin: number): string {
+  const hours = Math.floor(durationMin / minutesInHour);
+  const minutes = durationMin % minutesInHour;
+  if (hours === 0) return `${minutes}分`;
+  return minutes === 0 ? `${hours}時間` : `${hours}時間${minutes}分`;
+}
+
+export function roundUpToStep(timestamp: number): number {
+  return Math.ceil(timestamp / TIME_STEP_MS) * TIME_STEP_MS;
+}
+
+export function roundDownToStep(timestamp: number): number {
+  return Math.floor(timestamp / TIME_STEP_MS) * TIME_STEP_MS;
+}
