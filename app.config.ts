@@ -30,7 +30,6 @@ const appConfig: ExpoConfig = {
   slug: 'asayomi',
   version,
   platforms: ['ios', 'android'],
-  orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   extra: { apiUrl: parseApiUrl(process.env.API_URL) },
@@ -39,7 +38,11 @@ const appConfig: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { CFBundleDevelopmentRegion: 'ja' },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'ja',
+      // Applies to iPhones only. The `orientation` key would also lock Android tablets.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+    },
   },
   android: {
     package: APPLICATION_ID,
