@@ -1,11 +1,8 @@
 import type { PermissionResponse } from 'expo';
 import type { PermissionStatus } from '~/services/permissions';
 
-/** Reads `status` because Android's `granted` ignores the system switch for notifications. */
-export function convertPermissionResponse({
-  status,
-  canAskAgain,
-}: PermissionResponse): PermissionStatus {
-  if (status === 'granted') return 'granted';
-  return canAskAgain ? 'requestable' : 'blocked';
+export function convertPermissionResponse(response: PermissionResponse): PermissionStatus {
+  if (response.status === 'granted') return 'granted';
+  // Android can set `granted` while notifications are switched off; a request then shows no prompt.
+  return response.canAskAgain && !response.granted ? 'requestable' : 'blocked';
 }
