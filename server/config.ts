@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 /** One refresh of a full schedule in the app sends about 200 requests. */
-export const DEFAULT_RATE_LIMIT_PER_MINUTE = 1200;
-export const DEFAULT_PORT = 8787;
+const DEFAULT_RATE_LIMIT_PER_MINUTE = 1200;
+const DEFAULT_PORT = 8787;
+/** Matches `user@host` and `Name <user@host>`. */
+const SENDER_PATTERN = /^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/;
 
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'must be a comma-separated list of IP addresses or CIDR ranges',
@@ -34,7 +36,7 @@ export const serverSettingsSchema = z.object({
     hostname: /./,
     error: 'must be an smtp:// or smtps:// URL',
   }),
-  MAIL_FROM: z.email({ pattern: z.regexes.html5Email, error: 'must be an email address' }),
+  MAIL_FROM: z.string({ error: 'must be an email address' }).regex(SENDER_PATTERN),
   RATE_LIMIT_PER_MINUTE: z.coerce
     .number({ error: 'must be a positive integer' })
     .int()

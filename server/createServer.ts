@@ -1,5 +1,5 @@
 import helmet from '@fastify/helmet';
-import Fastify, { LogController } from 'fastify';
+import Fastify, { LogController, type FastifyLoggerOptions } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -11,7 +11,10 @@ import { registerSignInRoutes } from './auth/signInRoutes';
 import { registerButlerRoutes } from './butler/butlerRoutes';
 import { registerEntitlementRoutes } from './entitlement/entitlementRoutes';
 import type { ReceiptVerifier } from './entitlement/receiptVerifier';
+import { registerConnectionDraining } from './http/connectionDraining';
 import { registerErrorHandlers, sendError } from './http/errorHandlers';
+import { registerHealthRoute } from './http/healthRoute';
+import { ignoreEmptyBody } from './http/ignoreEmptyBody';
 import { registerRateLimit } from './http/rateLimit';
 import type { ApiServer, RouteContext } from './http/types';
 import type { Mailer } from './mail/smtpMailer';
@@ -27,7 +30,9 @@ export interface ServerOptions extends RouteContext {
   rateLimitPerMinute: number;
   /** Addresses or CIDR ranges whose X-Forwarded-For header identifies the client. */
   trustedProxies: string[];
-  logStream: { write(line: string): void };
+  logger: FastifyLoggerOptions;
+  /** Adds plugins and routes. Their hooks run before authentication and the rate limit. */
+  registerExtensions?: (app: ApiServer) => Promise<void>;
 }
 
 /** Builds the HTTP API. The caller starts it with `listen` and owns `options.database`. */
@@ -36,7 +41,7 @@ export async function createServer(options: ServerOptions): Promise<ApiServer> {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: options.trustedProxies,
-    logger: { stream: options.logStream },
+    logger: options.logger,
     // Request URLs hold the addresses and coordinates of users.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendError,
@@ -44,11 +49,14 @@ export async function createServer(options: ServerOptions): Promise<ApiServer> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(app);
+  registerConnectionDraining(app);
   await app.register(helmet);
+  await options.registerExtensions?.(app);
   registerAuthentication(app, options);
   await registerRateLimit(app, options.rateLimitPerMinute);
+  app.addHook('onRequest', ignoreEmptyBody);
 
-  app.get('/health', async () => ({ status: 'ok' }));
+  registerHealthRoute(app, options);
   registerSignInRoutes(app, options);
   await app.register(async (scope: ApiServer) => registerProtectedRoutes(scope, options));
   return app;

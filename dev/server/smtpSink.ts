@@ -22,16 +22,22 @@ export interface SmtpSink {
   url: string;
   /** Oldest first. A mail is listed before its sender gets the acknowledgement. */
   mails: ReceivedMail[];
+  /** While false, the server refuses every mail. */
+  setAvailable(isAvailable: boolean): void;
   close(): Promise<void>;
 }
 
 /** Starts an SMTP server on a free loopback port that records mail and delivers none. */
 export async function startSmtpSink(onMail?: (mail: ReceivedMail) => void): Promise<SmtpSink> {
   const mails: ReceivedMail[] = [];
+  let isAvailable = true;
   const smtpServer = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
+    onMailFrom(_address, _session, acknowledge) {
+      acknowledge(isAvailable ? null : new Error('The SMTP sink is unavailable'));
+    },
     onData(stream, _session, acknowledge) {
       parseMail(stream).then((mail) => {
         mails.push(mail);
@@ -41,10 +47,15 @@ export async function startSmtpSink(onMail?: (mail: ReceivedMail) => void): Prom
     },
   });
   await once(smtpServer.listen(0, LOOPBACK_HOST), 'listening');
+  // A client that is killed mid-mail resets its connection, which must not end this process.
+  smtpServer.on('error', (error) => console.warn(`SMTP sink: ${error.message}`));
   const { port } = smtpServer.server.address() as AddressInfo;
   return {
     url: `smtp://${LOOPBACK_HOST}:${port}`,
     mails,
+    setAvailable(value) {
+      isAvailable = value;
+    },
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

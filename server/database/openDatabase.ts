@@ -1,23 +1,34 @@
 import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { getErrorMessage } from '@server/getErrorMessage';
 
 export type Database = Sqlite.Database;
 
 const MIGRATION_DIRECTORY = join(__dirname, 'migrations');
+const OWNER_ONLY_MODE = 0o700;
 
 /** Opens or creates the database at `databasePath` and applies the pending migrations. */
 export function openDatabase(databasePath: string): Database {
-  mkdirSync(dirname(databasePath), { recursive: true });
-  const database = new Sqlite(databasePath);
+  try {
+    mkdirSync(dirname(databasePath), { recursive: true, mode: OWNER_ONLY_MODE });
+    const database = new Sqlite(databasePath);
+    configureConnection(database);
+    database.transaction(() => applyMigrations(database)).immediate();
+    return database;
+  } catch (cause) {
+    const message = `DATABASE_PATH "${databasePath}" cannot be opened: ${getErrorMessage(cause)}`;
+    throw new Error(message, { cause });
+  }
+}
+
+function configureConnection(database: Database): void {
   database.pragma('journal_mode = WAL');
   // FULL flushes each commit, so that an acknowledged write survives a power failure.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   // Overwrites deleted rows, which otherwise stay readable in the file's free pages.
   database.pragma('secure_delete = ON');
-  database.transaction(() => applyMigrations(database)).immediate();
-  return database;
 }
 
 /** `user_version` holds the number of applied migration files. */
@@ -26,7 +37,7 @@ function applyMigrations(database: Database): void {
   const storedVersion = Number(database.pragma('user_version', { simple: true }));
   if (storedVersion > fileNames.length) {
     throw new Error(
-      `${database.name} has schema version ${storedVersion}, but this server supports up to ${fileNames.length}`,
+      `its schema version is ${storedVersion}, but this server supports up to ${fileNames.length}`,
     );
   }
   for (const fileName of fileNames.slice(storedVersion)) {

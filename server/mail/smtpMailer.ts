@@ -1,6 +1,5 @@
 import { createTransport } from 'nodemailer';
 
-const SENDER_NAME = 'あさよみ';
 /** Shorter than the app's 8-second request timeout, so that the app receives the 503. */
 const SMTP_TIMEOUT_MS = 6_000;
 
@@ -14,7 +13,7 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
-export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer {
+export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
     dnsTimeout: SMTP_TIMEOUT_MS,
@@ -24,7 +23,7 @@ export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer
   });
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from: { name: SENDER_NAME, address: senderAddress } });
+      await transport.sendMail({ ...mail, from: sender });
     },
   };
 }

@@ -28,7 +28,7 @@ export async function startTestServer({
     receiptVerifier: fakeReceiptVerifier,
     rateLimitPerMinute: 1_000_000,
     trustedProxies: [],
-    logStream: { write: (line) => logLines.push(line) },
+    logger: { stream: { write: (line) => logLines.push(line) } },
     ...overrides,
   });
   const baseUrl = await app.listen({ host: '127.0.0.1', port: 0 });
@@ -40,6 +40,7 @@ export async function startTestServer({
     database,
     logLines,
     mails: smtpSink.mails,
+    setSmtpAvailable: smtpSink.setAvailable,
     /** `time` is ISO 8601 text or epoch milliseconds. */
     setNow(time: string | number) {
       currentTime = new Date(time).getTime();
