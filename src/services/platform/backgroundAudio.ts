@@ -25,7 +25,7 @@ export function createBackgroundAudio(logError: LogError): BackgroundAudio {
     await setPlaybackMode();
   }
 
-  /** Leaves playback working whatever `change` does: a failed one can leave iOS unable to play. */
+  /** Restores playback afterwards; a failed `change` can leave iOS in a record-only category. */
   async function changeCapture(change: () => Promise<void>): Promise<void> {
     try {
       await change();
@@ -62,7 +62,7 @@ export function createBackgroundAudio(logError: LogError): BackgroundAudio {
 
   async function startSession({ onInput, onHeartbeat }: BackgroundAudioOptions): Promise<void> {
     await stopSession();
-    microphone = onInput && createMicrophone(onInput, logError);
+    microphone = onInput ? createMicrophone(onInput, logError) : null;
     try {
       await (microphone ? changeCapture(microphone.startCapture) : setPlaybackMode());
     } finally {

@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '~/services/storage/types';
 const STORAGE_ID = 'asayomi';
 
 export function createKeyValueStorage(): KeyValueStorage {
-  // By default MMKV discards every key after a checksum error, such as a power loss can cause.
+  // By default MMKV discards every key after a checksum error, which a power loss can cause.
   const mmkv = createMMKV({ id: STORAGE_ID, recoveryStrategy: 'recover-on-error' });
   return {
     getString: (key) => mmkv.getString(key),

@@ -50,7 +50,7 @@ export function startKeepAliveLoop(onHeartbeat: () => void, logError: LogError):
   });
   resumeLoop();
 
-  // The end of an interruption produces no event. iOS runs timers whenever the app is not suspended.
+  // The end of an interruption produces no event, but iOS runs timers until it suspends the app.
   const retryTimer = setInterval(() => {
     if (!player.playing) resumeLoop();
   }, RETRY_INTERVAL_MS);
