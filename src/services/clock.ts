@@ -1,3 +1,4 @@
+import type { CurrentTime } from '~/domain/time/zonedTime';
 import type { Unsubscribe } from './subscription';
 
 export interface Clock {
@@ -7,4 +8,8 @@ export interface Clock {
   getTimeZone(): string;
   /** Calls `listener` once a second while JS timers run. */
   subscribeToTicks(listener: () => void): Unsubscribe;
+}
+
+export function getCurrentTime(clock: Clock): CurrentTime {
+  return { now: clock.getNow(), timeZone: clock.getTimeZone() };
 }

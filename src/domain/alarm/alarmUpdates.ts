@@ -45,10 +45,12 @@ export function dismissOccurrence(alarm: Alarm, date: LocalDate): Alarm {
   };
 }
 
-export function skipNextOccurrence(alarm: Alarm, { now, timeZone }: CurrentTime): Alarm {
+export function skipNextOccurrence(alarm: Alarm, time: CurrentTime): Alarm {
   if (isOneTimeAlarm(alarm)) return { ...alarm, enabled: false };
-  const occurrence = findNextOccurrence([{ ...alarm, skippedDate: null }], now, timeZone);
-  return { ...alarm, skippedDate: occurrence?.date ?? null };
+  // The edit advances `earliestDate`, so that an earlier skipped ring does not become overdue.
+  const unskippedAlarm = { ...editAlarm(alarm, {}, time), skippedDate: null };
+  const occurrence = findNextOccurrence([unskippedAlarm], time.now, time.timeZone);
+  return { ...unskippedAlarm, skippedDate: occurrence?.date ?? null };
 }
 
 /** Returns the skipped date while the skipped ring still lies ahead. */

@@ -45,7 +45,7 @@ export function mergeCalendarEvents(
     const index = unmatchedRecords.findIndex(
       (record) => getSeriesKey(record.event) === getSeriesKey(event),
     );
-    return index === -1 ? undefined : unmatchedRecords.splice(index, 1)[0];
+    return index === -1 ? undefined : { ...unmatchedRecords.splice(index, 1)[0], lastLookup: null };
   }
 
   return [...eventsByKey].map(([key, event]) => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { type Alarm, type AlarmSettings, DEFAULT_ALARM_SETTINGS } from '~/domain/alarm/alarm';
 import { type Occurrence, occurrenceSchema } from '~/domain/alarm/occurrence';
 import { MINUTE_MS } from '~/domain/time/units';
 
@@ -113,4 +114,10 @@ export function reduceSleepSession(session: SleepSession, event: SessionEvent): 
     case 'abort':
       return { ...session, state: 'aborted', endedAt: event.at };
   }
+}
+
+/** Returns the settings of the alarm that rang last, or the defaults if its record is lost. */
+export function getRingSettings(session: SleepSession, alarms: readonly Alarm[]): AlarmSettings {
+  const alarmId = session.occurrences.at(-1)?.alarmId;
+  return alarms.find(({ id }) => id === alarmId) ?? DEFAULT_ALARM_SETTINGS;
 }

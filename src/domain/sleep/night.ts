@@ -5,7 +5,7 @@ import { localDateSchema } from '~/domain/time/localDate';
 import { MINUTE_MS } from '~/domain/time/units';
 import { getLocalDate, getMinuteOfDay } from '~/domain/time/zonedTime';
 import { type MinuteSummary, summarizeMinutes } from './minutes';
-import type { Recording, SoundEvent } from './recording';
+import { getLastSampleAt, type Recording, type SoundEvent } from './recording';
 import { calculateScore } from './score';
 import {
   buildStageSlices,
@@ -53,6 +53,15 @@ interface NightInput {
   timeZone: string;
 }
 
+/** A suspended process rings late; by then the backup notification has ended the sleep. */
+function getSleepEndAt(
+  { startedAt, endedAt, wokeAt, occurrences }: SleepSession,
+  recording: Recording,
+): number {
+  if (wokeAt === null) return endedAt ?? startedAt;
+  return Math.min(wokeAt, Math.max(occurrences[0].targetAt, getLastSampleAt(recording)));
+}
+
 function followsNoise(minutes: readonly MinuteSummary[], { startMin }: StageSlice): boolean {
   return minutes
     .slice(Math.max(0, startMin - NOISE_BEFORE_WAKEUP_MIN), startMin + 1)
@@ -77,7 +86,7 @@ function listNoiseHours(
 
 export function summarizeNight({ session, recording, goalMin, timeZone }: NightInput): Night {
   const { id, startedAt, wokeAt } = session;
-  const endedAt = Math.max(startedAt, wokeAt ?? session.endedAt ?? startedAt);
+  const endedAt = Math.max(startedAt, getSleepEndAt(session, recording));
   const durationMin = Math.floor((endedAt - startedAt) / MINUTE_MS);
   const minutes = summarizeMinutes(recording, durationMin);
   const levelsDb = minutes.flatMap((minute) => minute.avgDb ?? []);
