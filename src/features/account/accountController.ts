@@ -1,0 +1,71 @@
+import { FREE_ENTITLEMENT } from '~/domain/entitlement/entitlement';
+import type { ControllerContext } from '~/features/controllerContext';
+import type { NotificationController } from '~/features/notifications/notificationController';
+import type { ReportController } from '~/features/report/reportController';
+import { requestRoute } from '~/state/routeRequests';
+
+export interface AccountController {
+  requestCode(email: string): Promise<void>;
+  signIn(email: string, code: string): Promise<void>;
+  /** Succeeds offline too; the server's session then lapses at its expiry. */
+  signOut(): Promise<void>;
+  /** Rejects, and keeps the session, when the server does not confirm the deletion. */
+  deleteAccount(): Promise<void>;
+  /** Removes every record, clip and notification, and the token. */
+  deleteLocalData(): Promise<void>;
+}
+
+interface AccountDependencies {
+  notificationController: NotificationController;
+  reportController: ReportController;
+}
+
+const SIGNED_OUT_STATE = { account: null, entitlement: FREE_ENTITLEMENT, butlerPlan: null };
+
+export function createAccountController(
+  { services, store }: ControllerContext,
+  { notificationController, reportController }: AccountDependencies,
+): AccountController {
+  const { api, tokenStore, logError } = services;
+
+  async function clearAccount(): Promise<void> {
+    await tokenStore.deleteToken();
+    store.updateState(SIGNED_OUT_STATE);
+  }
+
+  api.subscribeToSessionExpiry(() => {
+    const { account } = store.getState();
+    if (!account?.isSignedIn) return;
+    store.updateState({ account: { ...account, isSignedIn: false } });
+    requestRoute(store, { kind: 'signIn' });
+  });
+
+  return {
+    requestCode: (email) => api.requestCode(email),
+    async signIn(email, code) {
+      await tokenStore.writeToken(await api.verifyCode(email, code));
+      if (email !== store.getState().account?.email) store.updateState(SIGNED_OUT_STATE);
+      store.updateState({ account: { email, isSignedIn: true } });
+    },
+    async signOut() {
+      store.updateState(SIGNED_OUT_STATE);
+      await api
+        .deleteSession()
+        .catch((error) => logError('Failed to delete the server session', error));
+      if (!store.getState().account) await clearAccount();
+    },
+    async deleteAccount() {
+      await api.deleteAccount();
+      await clearAccount();
+    },
+    async deleteLocalData() {
+      await tokenStore.deleteToken();
+      // The IDs outlive the reset until the sync below has cancelled their notifications.
+      const { scheduledNotifications } = store.getState();
+      store.resetState();
+      store.updateState({ scheduledNotifications });
+      await notificationController.syncNotifications();
+      reportController.deleteObsoleteClips();
+    },
+  };
+}

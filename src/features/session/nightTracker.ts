@@ -1,0 +1,79 @@
+import type { MicrophoneInput } from '~/domain/audio/types';
+import type { SleepSession } from '~/domain/session/sleepSession';
+import { summarizeNight } from '~/domain/sleep/night';
+import { getLastSampleAt, type Recording } from '~/domain/sleep/recording';
+import { isEasyWakeMoment } from '~/domain/sleep/smartWake';
+import type { ControllerContext } from '~/features/controllerContext';
+import { createNightRecorder, type NightRecorder } from './nightRecorder';
+
+const MICROPHONE_STALL_TIMEOUT_MS = 10_000;
+
+/** Runs the recorder of a session, stores the recording each minute and saves the report. */
+export interface NightTracker {
+  /** Continues the stored recording of a resumed session. */
+  startTracking(session: SleepSession): void;
+  processInput(input: MicrophoneInput): void;
+  isEasyWakeMoment(): boolean;
+  getLastSampleAt(session: SleepSession): number;
+  /** Saves the report of a session that has rung or ended. */
+  finishTracking(session: SleepSession): void;
+}
+
+export function createNightTracker(context: ControllerContext): NightTracker {
+  const { services, store, nightRepository, ticker } = context;
+  const { clock, logError } = services;
+  let recorder: NightRecorder | null = null;
+
+  function getRecording({ id, startedAt }: SleepSession): Recording {
+    return (
+      recorder?.getRecording() ??
+      nightRepository.readRecording(id) ?? { sessionId: id, startedAt, samples: [], events: [] }
+    );
+  }
+
+  function updateStallStatus(): void {
+    const isMicrophoneStalled =
+      recorder !== null &&
+      clock.getNow() - recorder.getLastSignalAt() > MICROPHONE_STALL_TIMEOUT_MS;
+    if (isMicrophoneStalled !== store.getState().isMicrophoneStalled)
+      store.updateState({ isMicrophoneStalled });
+  }
+
+  ticker.subscribeToSeconds(updateStallStatus);
+  ticker.subscribeToMinutes(() => {
+    if (recorder) nightRepository.saveRecording(recorder.getRecording());
+  });
+  store.watchState(
+    (state) => state.playingAmbientId,
+    (soundId) => recorder?.setPlaybackSound(soundId),
+  );
+
+  return {
+    startTracking(session) {
+      const recording = getRecording(session);
+      nightRepository.saveRecording(recording);
+      recorder = createNightRecorder(context, recording);
+    },
+    processInput(input) {
+      // A detector failure costs this input only; the alarm still rings at its target.
+      try {
+        recorder?.processInput(input);
+      } catch (error) {
+        logError('Failed to process microphone input', error);
+      }
+    },
+    isEasyWakeMoment: () =>
+      recorder !== null && isEasyWakeMoment(recorder.getRecording(), clock.getNow()),
+    getLastSampleAt: (session) => Math.min(clock.getNow(), getLastSampleAt(getRecording(session))),
+    finishTracking(session) {
+      recorder?.flushSounds();
+      const recording = getRecording(session);
+      recorder = null;
+      const goalMin = store.getState().settings.sleepGoalMin;
+      nightRepository.saveRecording(recording);
+      nightRepository.saveNight(
+        summarizeNight({ session, recording, goalMin, timeZone: clock.getTimeZone() }),
+      );
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { addLocalDays, getWeekday, type LocalDate } from '~/domain/time/localDate';
+import { type CurrentTime, getLocalDate, getToday, getWallTime } from '~/domain/time/zonedTime';
+
+export const WEEKDAY_NAMES = ['日', '月', '火', '水', '木', '金', '土'];
+
+const REPEAT_NAMES: Record<string, string> = {
+  '': '1回のみ',
+  '0123456': '毎日',
+  '12345': '平日',
+  '06': '土日',
+};
+
+export function formatDuration(durationMin: number): string {
+  const roundedMin = Math.round(durationMin);
+  const hours = Math.floor(roundedMin / 60);
+  const minutes = roundedMin % 60;
+  if (hours === 0) return `${minutes}分`;
+  return minutes === 0 ? `${hours}時間` : `${hours}時間${minutes}分`;
+}
+
+export function formatMonthDay(date: LocalDate): string {
+  const [, month, day] = date.split('-').map(Number);
+  return `${month}月${day}日`;
+}
+
+export function formatDate(date: LocalDate): string {
+  return `${formatMonthDay(date)}(${WEEKDAY_NAMES[getWeekday(date)]})`;
+}
+
+export function formatYearMonth(date: LocalDate): string {
+  const [year, month] = date.split('-').map(Number);
+  return `${year}年${month}月`;
+}
+
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+  if (date === today) return '今日';
+  if (date === addLocalDays(today, 1)) return '明日';
+  return date === addLocalDays(today, -1) ? '昨日' : formatDate(date);
+}
+
+export function formatRelativeDay(at: number, time: CurrentTime): string {
+  return formatRelativeDate(getLocalDate(at, time.timeZone), getToday(time));
+}
+
+export function formatDayAndTime(at: number, time: CurrentTime): string {
+  return `${formatRelativeDay(at, time)} ${getWallTime(at, time.timeZone)}`;
+}
+
+export function formatRepeatDays(repeatDays: readonly number[]): string {
+  const sortedDays = [...repeatDays].sort();
+  return REPEAT_NAMES[sortedDays.join('')] ?? sortedDays.map((day) => WEEKDAY_NAMES[day]).join(' ');
+}
+
+export function formatPrice(priceJpy: number): string {
+  return `${priceJpy.toLocaleString('ja-JP')}円`;
+}
+
+export function formatLevel(levelDb: number): string {
+  return `${Math.round(levelDb)} dB`;
+}
+
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join('・');
+}
+
+/** Joins the parts that are present with a pause, for a screen reader. */
+export function joinSpoken(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join('、');
+}

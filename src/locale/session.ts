@@ -1,0 +1,37 @@
+export const SLEEP_CHECK_TEXT = {
+  title: 'おやすみの前に',
+  start: '睡眠をはじめる',
+  readyTitle: '準備ができました',
+  readyMessage: '充電しながら、画面を上にして枕元に置いてください。',
+  noAlarmTitle: '24時間以内に鳴るアラームはありません',
+  noAlarmMessage: 'このままはじめると、睡眠の記録だけを行います。',
+  lowBatteryTitle: (percent: string): string => `電池の残りが${percent}です`,
+  lowBatteryMessage: '朝までに電源が切れると、アラームが鳴りません。充電器につないでください。',
+  lowVolumeTitle: '端末の音量が小さくなっています',
+  lowVolumeMessage:
+    '画面のロック中は、音量を自動で上げられないことがあります。音量ボタンで上げてください。',
+  testRing: '試しに鳴らす',
+  stopTestRing: '音を止める',
+};
+
+export const SESSION_TEXT = {
+  recording: '睡眠を記録しています',
+  noAlarm: 'アラームなし',
+  alarmOnlyTitle: 'アラームだけが動いています',
+  alarmOnlyMessage: 'マイクが許可されていないため、レポートは作られません。',
+  microphoneStalledTitle: 'マイクの音が届いていません',
+  microphoneStalledMessage: 'この間は記録されません。アラームは設定した時刻に鳴ります。',
+  holdHint: 'ボタンは長押しで操作します',
+  openControls: 'サウンドとアラーム',
+  end: '長押しで終了',
+  endTitle: '睡眠を終了しますか？',
+  endMessage: (time: string): string => `${time} のアラームをどうするか選んでください。`,
+  endKeepingAlarm: 'アラームは残す',
+  endSkippingAlarm: 'アラームも止める',
+  changeAlarm: (time: string): string => `アラームを ${time} に変更`,
+  greeting: 'おはようございます',
+  snooze: 'スヌーズ',
+  snoozeLength: (snoozeMin: number): string => `あと${snoozeMin}分`,
+  snoozedUntil: (time: string): string => `${time} にもう一度鳴らします`,
+  stop: '長押しでストップ',
+};

@@ -1,0 +1,18 @@
+export const TREND_TEXT = {
+  previousPeriod: '前の期間',
+  nextPeriod: '次の期間',
+  duration: '睡眠時間',
+  score: '睡眠スコア（推定）',
+  snoring: 'いびき',
+  rhythm: '生活のリズム',
+  bedtime: '寝た時刻',
+  wakeTime: '起きた時刻',
+  debt: '睡眠負債',
+  debtHint: (dayCount: number): string => `記録した${dayCount}晩で、目標に足りない時間`,
+  goal: '目標',
+  average: (dayCount: number): string => `${dayCount}晩の平均`,
+  deviation: (duration: string): string => `ばらつき ±${duration}`,
+  chartSummary: (title: string, summary: string): string => `${title}のグラフ。${summary}`,
+  emptyTitle: 'この期間の記録はありません',
+  emptyMessage: '記録した夜だけを、平均やグラフに使います。',
+};
