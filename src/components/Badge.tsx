@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE } from '~/theme/tokens';
+import { useColors } from '~/theme/useColors';
+import { IconLabel } from './IconLabel';
+import type { IconName } from './iconNames';
+import { type Tone, TONES } from './tones';
+
+export interface BadgeProps {
+  tone: Tone;
+  icon: IconName;
+  label: string;
+}
+
+export function Badge({ tone, icon, label }: BadgeProps): ReactNode {
+  const backgroundColor = useColors()[TONES[tone].fill];
+  return (
+    <View style={[styles.badge, { backgroundColor }]}>
+      <IconLabel icon={icon} label={label} variant="note" color={TONES[tone].color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.xxs,
+    borderRadius: RADIUS.control,
+  },
+});

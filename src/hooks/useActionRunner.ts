@@ -1,0 +1,47 @@
+import { COMMON_TEXT } from '~/locale/common';
+import { ERROR_TEXT } from '~/locale/errors';
+import { ApiError } from '~/services/api/ApiError';
+import { StorageError } from '~/state/recordStore';
+import { useRuntime } from './useRuntime';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+}
+
+/** With `confirmation`, the action is destructive and runs only after the user confirms it. */
+export type RunAction = (action: () => unknown, confirmation?: Confirmation) => Promise<void>;
+
+function describeError(error: unknown): { title: string; message: string } {
+  if (error instanceof StorageError) return ERROR_TEXT.storage;
+  return error instanceof ApiError ? ERROR_TEXT.connection : ERROR_TEXT.unknown;
+}
+
+/** Returns a function that runs a user's action and explains its failure in a dialog. */
+export function useActionRunner(): RunAction {
+  const { dialog, logError } = useRuntime().services;
+
+  function askForConfirmation({
+    title,
+    message,
+    confirmLabel,
+  }: Confirmation): Promise<true | null> {
+    const choices = [{ label: confirmLabel, value: true as const, isDestructive: true }];
+    return dialog.showDialog({ title, message, choices, dismissLabel: COMMON_TEXT.cancel });
+  }
+
+  return async (action, confirmation) => {
+    if (confirmation && !(await askForConfirmation(confirmation))) return;
+    try {
+      await action();
+    } catch (error) {
+      logError('A user action failed', error);
+      await dialog.showDialog({
+        ...describeError(error),
+        choices: [],
+        dismissLabel: COMMON_TEXT.close,
+      });
+    }
+  };
+}
