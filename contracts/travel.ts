@@ -17,6 +17,8 @@ export const travelLegSchema = z.object({
   /** Japanese text that the app shows unchanged. */
   label: z.string(),
   minutes: z.int().nonnegative(),
+  /** Estimated road distance; only on the legs of a car trip. */
+  distanceKm: z.number().nonnegative().optional(),
 });
 export type TravelLeg = z.infer<typeof travelLegSchema>;
 

@@ -8,6 +8,8 @@ export const namedPointSchema = z.object({
   lon: z.coerce.number(),
 });
 
+export const circleSchema = namedPointSchema.extend({ radiusKm: z.coerce.number().positive() });
+
 /** Reads one of the model-written tables in tables/. */
 export function readSourceTable<Row>(fileName: string, rowSchema: z.ZodType<Row>): Row[] {
   return readCsvTable(join(__dirname, 'tables', fileName), rowSchema);

@@ -7,10 +7,10 @@ export interface Stop extends Coordinate {
   name: string;
 }
 
-export interface Line {
+export interface Line<LineStop extends Stop = Stop> {
   name: string;
   /** Branches are listed one after another, so neighbours in this list need not be connected. */
-  stops: Stop[];
+  stops: LineStop[];
 }
 
 export const LINES_PATH = join(__dirname, '../data/rail/lines.json');
@@ -19,7 +19,10 @@ export function loadLines(): Line[] {
   return JSON.parse(readFileSync(LINES_PATH, 'utf8'));
 }
 
-export function getLine(lines: Line[], lineName: string): Line {
+export function getLine<LineStop extends Stop>(
+  lines: Line<LineStop>[],
+  lineName: string,
+): Line<LineStop> {
   const line = lines.find(({ name }) => name === lineName);
   if (!line) throw new Error(`No line is named ${lineName}`);
   return line;
@@ -32,7 +35,10 @@ export function getStopIndex(line: Line, stopName: string): number {
 }
 
 /** Resolves space-separated stop names, where `A~B` is every stop from A to B in either direction. */
-export function selectStops(line: Line, stopList: string): Stop[] {
+export function selectStops<LineStop extends Stop>(
+  line: Line<LineStop>,
+  stopList: string,
+): LineStop[] {
   return stopList.split(' ').flatMap((range) => {
     const [first, last = first] = range.split('~').map((name) => getStopIndex(line, name));
     return first <= last

@@ -1,14 +1,33 @@
 import { z } from 'zod';
 import type { Database } from '@server/database/openDatabase';
-import { trafficReportSchema } from './trafficReport';
+import { loadLines } from '@server/rail/lines';
+import { trafficReportSchema, type TrafficReport } from './trafficReport';
+import { createTrafficStore } from './trafficStore';
 
-/** Replaces the stored report of the same `source` and returns the number of imported entries. */
-export function importTraffic(database: Database, bytes: Uint8Array): number {
-  const result = trafficReportSchema.safeParse(JSON.parse(new TextDecoder().decode(bytes)));
-  if (!result.success) throw new Error(z.prettifyError(result.error));
-  const report = result.data;
-  database
-    .prepare('INSERT OR REPLACE INTO traffic_reports (source, report) VALUES (?, ?)')
-    .run(report.source, JSON.stringify(report));
-  return report.congestion.length + report.lineDelays.length;
+const MAX_REPORTED_ISSUE_COUNT = 5;
+
+/** Replaces the stored report of the same `source` and returns a one-line summary. */
+export function importTraffic(database: Database, bytes: Uint8Array): string {
+  const report = parseReport(new TextDecoder().decode(bytes));
+  validateLineNames(report);
+  createTrafficStore(database).saveReport(report);
+  return `source "${report.source}", congestion entries: ${report.congestion.length}, line delays: ${report.lineDelays.length}`;
+}
+
+function parseReport(text: string): TrafficReport {
+  const result = trafficReportSchema.safeParse(JSON.parse(text));
+  if (result.success) return result.data;
+  throw new Error(
+    z.prettifyError({ issues: result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT) }),
+  );
+}
+
+function validateLineNames({ lineDelays }: TrafficReport): void {
+  const knownNames = loadLines().map((line) => line.name);
+  for (const [index, { lineName }] of lineDelays.entries()) {
+    if (lineName === undefined || knownNames.includes(lineName)) continue;
+    const similarNames = knownNames.filter((name) => name.includes(lineName));
+    const hint = similarNames.length > 0 ? `; similar names: ${similarNames.join(', ')}` : '';
+    throw new Error(`lineDelays[${index}].lineName "${lineName}" is not a known line${hint}`);
+  }
 }

@@ -3,8 +3,10 @@ import { coordinateSchema, dateTimeSchema } from '@contracts/common';
 
 const MAX_TRAVEL_TIME_FACTOR = 10;
 const MAX_DELAY_MIN = 600;
+const MAX_ENTRY_COUNT = 1000;
 
 const areaSchema = z.strictObject({ ...coordinateSchema.shape, radiusKm: z.number().positive() });
+export type TrafficArea = z.infer<typeof areaSchema>;
 
 /** An entry without `area` applies nationwide. */
 const scopeSchema = z
@@ -14,21 +16,26 @@ const scopeSchema = z
     message: 'endTime must be later than startTime',
   });
 
+const congestionSchema = scopeSchema.safeExtend({
+  travelTimeFactor: z.number().min(1).max(MAX_TRAVEL_TIME_FACTOR),
+});
+
+/** Bundled line names have half-width letters and digits, and no spaces. */
+const lineNameSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((name) => name.replace(/\s/g, ''))
+  .min(1);
+
+/** An entry without `lineName` applies to every line. */
+const lineDelaySchema = scopeSchema.safeExtend({
+  lineName: lineNameSchema.optional(),
+  delayMin: z.int().min(0).max(MAX_DELAY_MIN),
+});
+
 export const trafficReportSchema = z.strictObject({
-  source: z.string().trim().min(1),
-  congestion: z
-    .array(
-      scopeSchema.safeExtend({ travelTimeFactor: z.number().min(1).max(MAX_TRAVEL_TIME_FACTOR) }),
-    )
-    .default([]),
-  lineDelays: z
-    .array(
-      scopeSchema.safeExtend({
-        /** An entry without `lineName` applies to every line. */
-        lineName: z.string().optional(),
-        delayMin: z.int().min(0).max(MAX_DELAY_MIN),
-      }),
-    )
-    .default([]),
+  source: z.string().normalize('NFKC').trim().min(1),
+  congestion: z.array(congestionSchema).max(MAX_ENTRY_COUNT).default([]),
+  lineDelays: z.array(lineDelaySchema).max(MAX_ENTRY_COUNT).default([]),
 });
 export type TrafficReport = z.infer<typeof trafficReportSchema>;

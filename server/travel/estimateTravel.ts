@@ -1,0 +1,55 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { TravelLeg, TravelResponse } from '@contracts/travel';
+import { HttpError } from '@server/http/HttpError';
+import { roundLegs, sumMinutes } from './legs';
+import { planDrive } from './road/driving';
+import { planWalk } from './road/walking';
+import { getLineDelayMin, type Traffic } from './traffic/traffic';
+import { planTransit } from './transit/planTransit';
+import type { TravelNetworks } from './travelNetworks';
+import type { Trip } from './trip';
+
+/** Throws an HttpError with the code `no_route` or `no_service`. */
+export function estimateTravel(
+  networks: TravelNetworks,
+  trip: Trip,
+  traffic: Traffic,
+): TravelResponse {
+  const usualLegs = planTrip(networks, trip);
+  const legs = hasTrafficForMode(traffic, trip) ? planTrip(networks, trip, traffic) : usualLegs;
+  if (!usualLegs || !legs) {
+    throw new HttpError('no_route', `No ${trip.mode} route connects origin and destination`);
+  }
+  const minutes = Math.round(sumMinutes(legs));
+  const trafficDelayMin = Math.max(0, minutes - Math.round(sumMinutes(usualLegs)));
+  return { minutes, trafficDelayMin, legs: roundLegs(legs) };
+}
+
+function hasTrafficForMode({ congestion, lineDelays }: Traffic, { mode }: Trip): boolean {
+  return (mode === 'car' && congestion.length > 0) || (mode === 'transit' && lineDelays.size > 0);
+}
+
+function planTrip(
+  networks: TravelNetworks,
+  trip: Trip,
+  traffic?: Traffic,
+): TravelLeg[] | undefined {
+  switch (trip.mode) {
+    case 'walk':
+      return planWalk(networks.road, trip);
+    case 'car':
+      return planDrive(networks.road, trip, traffic?.congestion ?? []);
+    case 'transit':
+      return planTransit(
+        networks,
+        trip,
+        traffic &&
+          ((platform, remainingMin) =>
+            getLineDelayMin(
+              traffic,
+              platform,
+              trip.arrivalAt - remainingMin * millisecondsInMinute,
+            )),
+      );
+  }
+}

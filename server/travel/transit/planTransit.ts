@@ -1,0 +1,56 @@
+import type { TravelLeg } from '@contracts/travel';
+import { calculateDistanceKm } from '@server/geo/distance';
+import { HttpError } from '@server/http/HttpError';
+import { getServiceTime } from '@server/travel/japanTime';
+import { sumMinutes } from '@server/travel/legs';
+import { planWalk } from '@server/travel/road/walking';
+import type { TravelNetworks } from '@server/travel/travelNetworks';
+import type { Trip } from '@server/travel/trip';
+import { buildAccessLeg, buildJourneyLegs } from './journeyLegs';
+import { RailSearch, type RailQuery } from './RailSearch';
+import { findBusAccess, findStationAccess, MAX_WALK_MIN } from './stationAccess';
+
+const MAX_WALK_ALTERNATIVE_KM = 3;
+
+/**
+ * Returns the legs by rail, or by bus or on foot where that is better, or undefined without a route.
+ * Throws `no_service` if the route needs a train that does not run at that hour.
+ */
+export function planTransit(
+  networks: TravelNetworks,
+  trip: Trip,
+  getDelayMin?: RailQuery['getDelayMin'],
+): TravelLeg[] | undefined {
+  const { origin, destination } = trip;
+  const arrival = getServiceTime(trip.arrivalAt);
+  const start = findStationAccess(networks, origin, arrival);
+  const end = findStationAccess(networks, destination, arrival);
+  const query = { originAccess: start.byPlatform, destinationAccess: end.byPlatform, arrival };
+  const journey = new RailSearch(networks.rail, { ...query, getDelayMin }).findJourney();
+  const needsBus = start.needsBus || end.needsBus;
+  const bus = needsBus ? findBusAccess(networks.road, origin, destination, arrival) : undefined;
+  const busCost = bus?.cost ?? Infinity;
+
+  if (journey && journey.cost < busCost) {
+    const legs = buildJourneyLegs(journey);
+    return planWalkWithin(networks, trip, sumMinutes(legs)) ?? legs;
+  }
+  const walkLegs = planWalkWithin(networks, trip, MAX_WALK_MIN);
+  if (walkLegs) return walkLegs;
+  const anyHourSearch = new RailSearch(networks.rail, { ...query, ignoresOperatingHours: true });
+  if ((anyHourSearch.findJourney()?.cost ?? Infinity) < busCost) {
+    throw new HttpError('no_service', 'No train reaches destination by arrivalTime');
+  }
+  return bus && [buildAccessLeg('目的地まで', bus)];
+}
+
+function planWalkWithin(
+  { road }: TravelNetworks,
+  trip: Trip,
+  maxMin: number,
+): TravelLeg[] | undefined {
+  if (calculateDistanceKm(trip.origin, trip.destination) > MAX_WALK_ALTERNATIVE_KM)
+    return undefined;
+  const legs = planWalk(road, trip);
+  return legs && sumMinutes(legs) <= maxMin ? legs : undefined;
+}

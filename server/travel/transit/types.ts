@@ -1,0 +1,37 @@
+import type { PointIndex } from '@server/geo/PointIndex';
+import type { Stop } from '@server/rail/lines';
+
+/** A node of the rail graph: one line at one station. */
+export interface Platform extends Stop {
+  index: number;
+  lineName: string;
+  arrivals: { service: Service; hopIndex: number }[];
+  /** Includes the platform itself, for a change between trains of one line. */
+  transfers: { platform: Platform; minutes: number }[];
+}
+
+/** A run between two consecutive stops of a service. */
+export interface Hop {
+  from: Platform;
+  to: Platform;
+  /** Empty for the default train of a line. */
+  trainType: string;
+  minutes: number;
+  peakMinutes: number;
+  /** `peakMinutes` of the opposite direction. */
+  reversePeakMinutes: number;
+  trainsPerHour: number;
+  peakTrainsPerHour: number;
+}
+
+/** A stopping pattern that a passenger can ride without changing trains. */
+export interface Service {
+  hops: Hop[];
+  hasSurcharge: boolean;
+}
+
+export interface RailNetwork {
+  platforms: Platform[];
+  /** Holds only the platforms that a service calls at. */
+  platformIndex: PointIndex<Platform>;
+}
