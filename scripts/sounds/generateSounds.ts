@@ -1,30 +1,41 @@
 import path from 'node:path';
 
 import { ALARM_DEFINITIONS, AMBIENT_DEFINITIONS } from './definitions';
-import { createRandom } from './dsp/random';
+import { measureLoudnessLufs } from './dsp/loudness';
 import { createSilence, type Signal } from './dsp/signal';
-import type { SoundDefinition } from './dsp/types';
-import { masterAlarmSound, masterAmbientSound } from './mastering';
+import {
+  measurePeakDb,
+  measureSeamLevelChangeDb,
+  measureSeamStepRatio,
+  measureSpeakerLoudnessLufs,
+} from './measurements';
+import { renderAlarmSound, renderAmbientSound } from './renderSound';
 import { writeWavFile } from './wavFile';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/sounds');
-const SEED = 1;
 const SILENCE_FORMAT = { sampleRateHz: 8000, durationSec: 10 };
 
-/** Each sound has its own generator, so editing one sound leaves the other files unchanged. */
-function renderSound({ sampleRateHz, durationSec, renderLoop }: SoundDefinition): Signal {
-  return renderLoop({ sampleRateHz, durationSec, random: createRandom(SEED) });
+function formatLevels(sound: Signal): string {
+  const loudnessLufs = measureLoudnessLufs(sound).toFixed(1);
+  const speakerLufs = measureSpeakerLoudnessLufs(sound).toFixed(1);
+  const peakDb = measurePeakDb(sound).toFixed(1);
+  return `${loudnessLufs} LUFS, speaker ${speakerLufs} LUFS, peak ${peakDb} dBFS`;
 }
 
-function saveSound(relativePath: string, signal: Signal): void {
-  writeWavFile(path.join(OUTPUT_DIRECTORY, relativePath), signal);
-  console.log(relativePath);
+function formatSeam(loop: Signal): string {
+  const stepRatio = measureSeamStepRatio(loop).toFixed(1);
+  const levelChangeDb = measureSeamLevelChangeDb(loop).toFixed(1);
+  return `seam step ${stepRatio}, seam level change ${levelChangeDb} dB`;
 }
 
 for (const [id, definition] of Object.entries(ALARM_DEFINITIONS)) {
-  saveSound(`alarm/${id}.wav`, masterAlarmSound(renderSound(definition)));
+  const sound = renderAlarmSound(definition);
+  writeWavFile(path.join(OUTPUT_DIRECTORY, 'alarm', `${id}.wav`), sound);
+  console.log(`${id}: ${formatLevels(sound)}`);
 }
 for (const [id, definition] of Object.entries(AMBIENT_DEFINITIONS)) {
-  saveSound(`ambient/${id}.wav`, masterAmbientSound(renderSound(definition)));
+  const loop = renderAmbientSound(definition);
+  writeWavFile(path.join(OUTPUT_DIRECTORY, 'ambient', `${id}.wav`), loop);
+  console.log(`${id}: ${formatLevels(loop)}, ${formatSeam(loop)}`);
 }
-saveSound('silence.wav', createSilence(SILENCE_FORMAT));
+writeWavFile(path.join(OUTPUT_DIRECTORY, 'silence.wav'), createSilence(SILENCE_FORMAT));

@@ -2,12 +2,15 @@ import { createRandomCurve } from '@scripts/sounds/dsp/curves';
 import { renderRandomEvents } from '@scripts/sounds/dsp/events';
 import { mixLayers } from '@scripts/sounds/dsp/mixing';
 import { renderNoiseBurst, renderPinkNoise } from '@scripts/sounds/dsp/noise';
+import { applyReverb } from '@scripts/sounds/dsp/reverb';
 import { applyEnvelope, type Signal } from '@scripts/sounds/dsp/signal';
 import type { SoundDefinition, SynthesisContext } from '@scripts/sounds/dsp/types';
 
+const REFLECTIONS = { decaySec: 0.25, levelDb: -10 };
+
 function renderFlames(context: SynthesisContext): Signal {
   const noise = renderPinkNoise(context, {
-    lowHz: 80,
+    lowHz: 100,
     highHz: createRandomCurve(context, { intervalSec: 0.3, range: [450, 1100] }),
   });
   return applyEnvelope(noise, createRandomCurve(context, { intervalSec: 0.11, range: [0.55, 1] }));
@@ -22,7 +25,7 @@ function renderCrackles(context: SynthesisContext): Signal {
   const { random } = context;
   const activity = createRandomCurve(context, { intervalSec: 0.13, range: [0.35, 1] });
   return renderRandomEvents(context, {
-    ratePerSec: 130,
+    ratePerSec: 90,
     density: (timeSec) => activity(timeSec) ** 4,
     gainRange: [0.05, 1],
     renderEvent: () =>
@@ -57,7 +60,7 @@ export const campfire: SoundDefinition = {
     mixLayers([
       { signal: renderFlames(context), levelDb: 0 },
       { signal: renderSteam(context), levelDb: -13 },
-      { signal: renderCrackles(context), levelDb: -1 },
-      { signal: renderPops(context), levelDb: -6 },
+      { signal: applyReverb(context, renderCrackles(context), REFLECTIONS), levelDb: -4 },
+      { signal: applyReverb(context, renderPops(context), REFLECTIONS), levelDb: -8 },
     ]),
 };

@@ -15,7 +15,7 @@ const ROTATION_HZ = 18;
 const BLADE_COUNT = 5;
 const BLADE_PASS_HZ = ROTATION_HZ * BLADE_COUNT;
 const HEAD_SWING_HZ = 1 / 15;
-const HARMONIC_GAINS = [1, 0.8, 0.5, 0.4, 0.32, 0.22, 0.15, 0.1];
+const HARMONIC_GAINS = [1, 0.9, 0.7, 0.6, 0.55, 0.42, 0.32, 0.22, 0.15];
 
 function applyTremolo(
   signal: Signal,
@@ -39,10 +39,10 @@ export const fan: SoundDefinition = {
   sampleRateHz: 16_000,
   durationSec: 30,
   renderLoop(context) {
-    const airflow = renderPinkNoise(context, { lowHz: 170, highHz: 2000 });
+    const airflow = renderPinkNoise(context, { lowHz: 170, highHz: 2400 });
     const rotor = mixLayers([
       { signal: applyTremolo(airflow, { rateHz: BLADE_PASS_HZ, depth: 0.3 }), levelDb: 0 },
-      { signal: renderBladeTone(context), levelDb: -7 },
+      { signal: renderBladeTone(context), levelDb: -4 },
     ]);
     const unbalancedRotor = applyTremolo(rotor, { rateHz: ROTATION_HZ, depth: 0.1 });
     return applyTremolo(unbalancedRotor, { rateHz: HEAD_SWING_HZ, depth: 0.12 });

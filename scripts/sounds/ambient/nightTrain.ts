@@ -20,10 +20,10 @@ const AXLES = [
 ];
 
 const BOGIE_FRAME: Timbre = {
-  attackSec: 0.003,
+  attackSec: 0.006,
   modes: [
-    { frequencyRatio: 0.55, gain: 0.6, decaySec: 0.35 },
-    { frequencyRatio: 1, gain: 1, decaySec: 0.25 },
+    { frequencyRatio: 0.55, gain: 0.6, decaySec: 0.5 },
+    { frequencyRatio: 1, gain: 1, decaySec: 0.35 },
     { frequencyRatio: 2.3, gain: 0.8, decaySec: 0.2 },
     { frequencyRatio: 3.7, gain: 0.8, decaySec: 0.22 },
     { frequencyRatio: 5.9, gain: 0.5, decaySec: 0.16 },
@@ -67,8 +67,8 @@ export const nightTrain: SoundDefinition = {
     );
     const clacks = renderJointImpacts(context, (resonanceHz) =>
       renderNoiseBurst(context, {
-        attackSec: 0.002,
-        decaySec: 0.18,
+        attackSec: 0.005,
+        decaySec: 0.26,
         centerHz: CLACK_FREQUENCY_RATIO * resonanceHz,
         qualityFactor: 1.5,
       }),

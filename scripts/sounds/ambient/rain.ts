@@ -3,6 +3,7 @@ import { renderRandomEvents } from '@scripts/sounds/dsp/events';
 import { mixLayers } from '@scripts/sounds/dsp/mixing';
 import { renderNoiseBurst, renderPinkNoise } from '@scripts/sounds/dsp/noise';
 import type { Range } from '@scripts/sounds/dsp/random';
+import { applyReverb } from '@scripts/sounds/dsp/reverb';
 import type { Signal } from '@scripts/sounds/dsp/signal';
 import { renderBubble } from '@scripts/sounds/dsp/tones';
 import type { SoundDefinition, SynthesisContext } from '@scripts/sounds/dsp/types';
@@ -13,8 +14,8 @@ interface Surface {
   decaySec: number;
 }
 
-const GROUND: Surface = { ratePerSec: 600, resonanceHz: [1000, 7000], decaySec: 0.006 };
-const LEAVES: Surface = { ratePerSec: 35, resonanceHz: [500, 2800], decaySec: 0.022 };
+const GROUND: Surface = { ratePerSec: 1400, resonanceHz: [900, 6000], decaySec: 0.006 };
+const LEAVES: Surface = { ratePerSec: 45, resonanceHz: [500, 2800], decaySec: 0.022 };
 
 function renderImpacts(context: SynthesisContext, surface: Surface): Signal {
   return renderRandomEvents(context, {
@@ -33,7 +34,7 @@ function renderImpacts(context: SynthesisContext, surface: Surface): Signal {
 
 function renderPuddleBubbles(context: SynthesisContext): Signal {
   return renderRandomEvents(context, {
-    ratePerSec: 7,
+    ratePerSec: 14,
     gainRange: [0.15, 1],
     renderEvent: () =>
       renderBubble(context, {
@@ -47,11 +48,13 @@ function renderPuddleBubbles(context: SynthesisContext): Signal {
 export const rain: SoundDefinition = {
   sampleRateHz: 32_000,
   durationSec: 34,
-  renderLoop: (context) =>
-    mixLayers([
-      { signal: renderPinkNoise(context, { lowHz: 180, highHz: 6000 }), levelDb: -1 },
+  renderLoop(context) {
+    const rainfall = mixLayers([
+      { signal: renderPinkNoise(context, { lowHz: 180, highHz: 6000 }), levelDb: -2 },
       { signal: renderImpacts(context, GROUND), levelDb: 0 },
-      { signal: renderImpacts(context, LEAVES), levelDb: -4 },
-      { signal: renderPuddleBubbles(context), levelDb: -14 },
-    ]),
+      { signal: renderImpacts(context, LEAVES), levelDb: -5 },
+      { signal: renderPuddleBubbles(context), levelDb: -12 },
+    ]);
+    return applyReverb(context, rainfall, { decaySec: 0.5, levelDb: -5 });
+  },
 };

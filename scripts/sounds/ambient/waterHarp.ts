@@ -28,8 +28,8 @@ const JAR_CAVITY: Timbre = {
 /** Three points on the jar's rim drip at their own rates. */
 const DRIP_SOURCES = [
   { eventCount: 23, jitterSec: 1.3, gain: 1 },
-  { eventCount: 31, jitterSec: 1.2, gain: 0.55 },
-  { eventCount: 53, jitterSec: 0.9, gain: 0.2 },
+  { eventCount: 31, jitterSec: 1.2, gain: 0.7 },
+  { eventCount: 53, jitterSec: 0.9, gain: 0.35 },
 ];
 
 function renderDrops(context: SynthesisContext): Signal {
@@ -54,7 +54,7 @@ export const waterHarp: SoundDefinition = {
     return mixLayers([
       { signal: ringing, levelDb: 0 },
       { signal: applyReverb(context, drops, { decaySec: 1.1, levelDb: -2 }), levelDb: -9 },
-      { signal: renderPinkNoise(context, { lowHz: 120, highHz: 1000 }), levelDb: -19 },
+      { signal: renderPinkNoise(context, { lowHz: 120, highHz: 1000 }), levelDb: -17 },
     ]);
   },
 };

@@ -22,30 +22,30 @@ const WAVE_COUNT = 6;
 const SWELL: WavePhase = {
   delaySec: 0,
   attackSec: 2.6,
-  decaySec: 9,
+  decaySec: 12,
   band: { lowHz: 70, highHz: 450 },
   levelDb: -4,
 };
 const BREAK: WavePhase = {
   delaySec: 1.7,
-  attackSec: 1.1,
-  decaySec: 10,
+  attackSec: 1.4,
+  decaySec: 14,
   band: { lowHz: 250, highHz: 1800 },
   levelDb: 0,
 };
 const WASH: WavePhase = {
   delaySec: 2.2,
   attackSec: 1.8,
-  decaySec: 11,
+  decaySec: 16,
   band: { lowHz: 900, highHz: 4500 },
-  levelDb: -4,
+  levelDb: -2,
 };
 const BACKWASH: WavePhase = {
   delaySec: 4,
   attackSec: 2.2,
-  decaySec: 8,
+  decaySec: 11,
   band: { lowHz: 2400, highHz: 7500 },
-  levelDb: -12,
+  levelDb: -9,
 };
 
 interface Wave {
@@ -74,10 +74,10 @@ export const waves: SoundDefinition = {
   durationSec: 50,
   renderLoop(context) {
     const waveSet = drawJitteredTimesSec(context, { eventCount: WAVE_COUNT, jitterSec: 2 }).map(
-      (startSec) => ({ startSec, gain: context.random.drawUniform([0.65, 1]) }),
+      (startSec) => ({ startSec, gain: context.random.drawUniform([0.75, 1]) }),
     );
     return mixLayers([
-      { signal: renderPinkNoise(context, { lowHz: 100, highHz: 1100 }), levelDb: -11 },
+      { signal: renderPinkNoise(context, { lowHz: 100, highHz: 1100 }), levelDb: -7 },
       ...[SWELL, BREAK, WASH, BACKWASH].map((phase) => ({
         signal: renderPhase(context, waveSet, phase),
         levelDb: phase.levelDb,

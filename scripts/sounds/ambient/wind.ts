@@ -40,7 +40,7 @@ function renderAeolianTone(
   const windSpeed = createWindSpeed(context);
   const resonance: Resonance = {
     centerHz: (timeSec) => (STROUHAL_NUMBER * windSpeed(timeSec)) / diameterM,
-    qualityFactor: 18,
+    qualityFactor: 22,
   };
   return applySpeedGain(applyResonance(renderWhiteNoise(context), resonance), windSpeed, 1.5);
 }
@@ -58,8 +58,8 @@ export const wind: SoundDefinition = {
   renderLoop: (context) =>
     mixLayers([
       { signal: renderAirflow(context), levelDb: 0 },
-      { signal: renderAeolianTone(context, { diameterM: 0.0032 }), levelDb: -3 },
-      { signal: renderAeolianTone(context, { diameterM: 0.0019 }), levelDb: -9 },
+      { signal: renderAeolianTone(context, { diameterM: 0.0032 }), levelDb: -1 },
+      { signal: renderAeolianTone(context, { diameterM: 0.0019 }), levelDb: -7 },
       { signal: renderLeaves(context), levelDb: -10 },
     ]),
 };

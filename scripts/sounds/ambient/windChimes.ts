@@ -36,8 +36,8 @@ interface Chime {
 }
 
 const IRON_CHIME: Chime = { fundamentalHz: 2090, timbre: IRON_BELL, gustCount: 10 };
-const GLASS_CHIME: Chime = { fundamentalHz: 2790, timbre: GLASS_BELL, gustCount: 7 };
-const MINIMUM_STRIKE_GAIN = 0.2;
+const GLASS_CHIME: Chime = { fundamentalHz: 2790, timbre: GLASS_BELL, gustCount: 8 };
+const MINIMUM_STRIKE_GAIN = 0.3;
 
 /** After each gust the clapper rebounds, striking more softly until it no longer reaches. */
 function renderChime(context: SynthesisContext, chime: Chime): Signal {
@@ -50,11 +50,11 @@ function renderChime(context: SynthesisContext, chime: Chime): Signal {
   });
   for (const gustTimeSec of gustTimesSec) {
     let startSec = gustTimeSec;
-    let gain = random.drawUniform([0.55, 1]);
+    let gain = random.drawUniform([0.7, 1]);
     while (gain > MINIMUM_STRIKE_GAIN) {
       addToLoop(loop, strike, { startSec, gain });
-      startSec += random.drawLogUniform([0.13, 0.7]);
-      gain *= random.drawUniform([0.45, 0.85]);
+      startSec += random.drawLogUniform([0.16, 0.9]);
+      gain *= random.drawUniform([0.6, 0.9]);
     }
   }
   return applyReverb(context, loop, { decaySec: 0.8, levelDb: -14 });

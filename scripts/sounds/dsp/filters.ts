@@ -1,5 +1,7 @@
 import { type Curve, mapSamples, type Signal } from './signal';
 
+const SETTLING_SEC = 1;
+
 /** Transfer function (b0 + b1 z^-1 + b2 z^-2) / (a0 + a1 z^-1 + a2 z^-2). */
 interface Biquad {
   numerator: readonly [b0: number, b1: number, b2: number];
@@ -47,8 +49,12 @@ export function applyFilter(
     state.second = numerator[2] * input - denominator[2] * output;
     return output;
   };
-  // The first pass leaves the state that the filter has when the loop repeats.
-  signal.samples.forEach(filterSample);
+  // Filtering the loop's end first leaves the state that the filter has when the loop repeats.
+  const { samples, sampleRateHz } = signal;
+  const settlingIndex = Math.max(0, samples.length - SETTLING_SEC * sampleRateHz);
+  for (let index = settlingIndex; index < samples.length; index++) {
+    filterSample(samples[index], index);
+  }
   return mapSamples(signal, filterSample);
 }
 

@@ -1,7 +1,7 @@
 import { normalizeLoudness } from './loudness';
 import { addToLoop, createSilence, type Signal } from './signal';
 
-export interface Layer {
+interface Layer {
   signal: Signal;
   /** Loudness relative to the other layers, whatever the level of `signal`. */
   levelDb: number;

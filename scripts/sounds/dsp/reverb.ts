@@ -41,7 +41,7 @@ export function convolveLoop(loop: Signal, impulseResponse: Signal): Signal {
   return output;
 }
 
-/** Adds diffuse reflections that are `levelDb` louder than the direct sound. */
+/** Adds diffuse reflections at `levelDb` relative to the direct sound. */
 export function applyReverb(
   context: SynthesisContext,
   loop: Signal,

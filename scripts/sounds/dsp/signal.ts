@@ -34,7 +34,11 @@ export function mapSamples(
   signal: Signal,
   transform: (sample: number, index: number) => number,
 ): Signal {
-  return { ...signal, samples: signal.samples.map(transform) };
+  const samples = signal.samples.slice();
+  for (let index = 0; index < samples.length; index++) {
+    samples[index] = transform(samples[index], index);
+  }
+  return { ...signal, samples };
 }
 
 export function renderSignal(format: SignalFormat, waveform: Curve): Signal {
