@@ -1,3 +1,5 @@
+import { differenceInHours } from 'date-fns';
+import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { dateTimeSchema } from './common';
 import { travelModeSchema } from './travel';
@@ -10,33 +12,43 @@ export const MIN_BUTLER_SLEEP_GOAL_MIN = 3 * 60;
 export const MAX_BUTLER_SLEEP_GOAL_MIN = 14 * 60;
 export const MAX_BUTLER_PREPARATION_MIN = 4 * 60;
 
-const MINUTES_PER_DAY = 24 * 60;
+const MAX_TRAVEL_HOURS = 1000;
 const MAX_TIME_ZONE_LENGTH = 64;
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
+/** Returns the canonical name, because the server caches one formatter for each spelling. */
+const timeZoneSchema = z
+  .string()
+  .max(MAX_TIME_ZONE_LENGTH)
+  .transform((timeZone, context) => {
+    try {
+      return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    } catch {
+      context.addIssue(`timeZone must be an IANA time zone, received ${timeZone}`);
+      return z.NEVER;
+    }
+  });
 
-export const butlerEventSchema = z.object({
-  title: z.string().max(MAX_BUTLER_TITLE_LENGTH),
-  startAt: dateTimeSchema,
-  endAt: dateTimeSchema,
-  isAllDay: z.boolean(),
-  isOnline: z.boolean(),
-  departure: z.object({ leaveBy: dateTimeSchema, mode: travelModeSchema }).nullable(),
-});
+export const butlerEventSchema = z
+  .object({
+    title: z.string().max(MAX_BUTLER_TITLE_LENGTH),
+    startAt: dateTimeSchema,
+    endAt: dateTimeSchema,
+    isAllDay: z.boolean(),
+    isOnline: z.boolean(),
+    departure: z.object({ leaveBy: dateTimeSchema, mode: travelModeSchema }).nullable(),
+  })
+  .refine(
+    ({ startAt, departure }) =>
+      !departure || Math.abs(differenceInHours(startAt, departure.leaveBy)) <= MAX_TRAVEL_HOURS,
+    `departure.leaveBy must be within ${MAX_TRAVEL_HOURS} hours of startAt`,
+  );
 export type ButlerEvent = z.infer<typeof butlerEventSchema>;
 
 export const butlerNightSchema = z.object({
   /** The date on which the night ended. Entries that share a date are summed. */
   date: z.iso.date(),
-  durationMin: z.int().min(0).max(MINUTES_PER_DAY),
-  latencyMin: z.int().min(0).max(MINUTES_PER_DAY),
+  durationMin: z.int().min(0).max(minutesInDay),
+  latencyMin: z.int().min(0).max(minutesInDay),
 });
 export type ButlerNight = z.infer<typeof butlerNightSchema>;
 
@@ -44,13 +56,13 @@ export type ButlerNight = z.infer<typeof butlerNightSchema>;
 export const butlerRequestSchema = z.object({
   /** The local date of the morning to plan. */
   date: z.iso.date(),
-  timeZone: z.string().max(MAX_TIME_ZONE_LENGTH).refine(isTimeZone, 'Invalid IANA time zone'),
+  timeZone: timeZoneSchema,
   /** The alarm on `date`, or null to have the planner suggest a wake time. */
   wakeAt: dateTimeSchema.nullable(),
   sleepGoalMin: z.int().min(MIN_BUTLER_SLEEP_GOAL_MIN).max(MAX_BUTLER_SLEEP_GOAL_MIN),
   /** The user's usual time from waking to leaving. */
   preparationMin: z.int().min(0).max(MAX_BUTLER_PREPARATION_MIN),
-  /** The events of `date`. Events of the previous evening keep tonight's tasks out of their span. */
+  /** The events of `date`. Tonight's tasks follow any event of the previous evening. */
   events: z.array(butlerEventSchema).max(MAX_BUTLER_EVENT_COUNT),
   forecast: forecastSchema.nullable(),
   recentNights: z.array(butlerNightSchema).max(MAX_BUTLER_NIGHT_COUNT),

@@ -27,7 +27,7 @@ export interface Plan {
   tasks: PlanTask[];
 }
 
-/** A pure function of its arguments. */
+/** Plans backward: the first departure fixes the wake time, and the wake time fixes bedtime. */
 export function buildPlan(request: ButlerRequest, state: PlanState, now: number): Plan {
   const day = buildPlannedDay(request, now);
   const dayCandidates = collectCandidates(day);
@@ -40,10 +40,9 @@ export function buildPlan(request: ButlerRequest, state: PlanState, now: number)
     required: [buildLightsOutTask(day, morning, night), ...requiredTasks],
   };
 
-  const isNightOver = now >= morning.advisedWakeAt;
   const tasks = [
     ...planPeriod('tonight', night.window, candidates, state).filter(
-      (task) => task.done || !isNightOver,
+      (task) => task.done || !night.isOver,
     ),
     ...planPeriod('morning', morning.window, candidates, state),
   ];

@@ -9,7 +9,7 @@ import {
   replaceTasks,
   type SavedTask,
 } from './butlerStore';
-import { formatDateTime, getLocalDate, shiftDate } from './localTime';
+import { getLocalDate, shiftDate } from './localTime';
 
 const RETENTION_DAYS = 60;
 const MAX_LEAD_DAYS = 400;
@@ -35,11 +35,11 @@ export function generatePlan(
   return {
     date,
     summary: plan.summary,
-    bedtimeAt: formatDateTime(plan.bedtimeAt, timeZone),
-    wakeAt: formatDateTime(plan.wakeAt, timeZone),
-    leaveBy: plan.leaveBy === null ? null : formatDateTime(plan.leaveBy, timeZone),
+    bedtimeAt: new Date(plan.bedtimeAt).toISOString(),
+    wakeAt: new Date(plan.wakeAt).toISOString(),
+    leaveBy: plan.leaveBy === null ? null : new Date(plan.leaveBy).toISOString(),
     shortfallMin: plan.shortfallMin,
-    tasks: plan.tasks.map((task) => serializeTask(task, request)),
+    tasks: plan.tasks.map((task) => serializeTask(task, date)),
   };
 }
 
@@ -53,16 +53,16 @@ function validateDate(date: string, today: string): void {
   }
 }
 
-function serializeTask(task: SavedTask, { date, timeZone }: ButlerRequest): ButlerTask {
+function serializeTask(task: SavedTask, forDate: string): ButlerTask {
   return {
     id: task.id,
-    forDate: date,
+    forDate,
     period: task.period,
     text: task.text,
     note: task.note,
-    dueAt: task.dueAt === null ? null : formatDateTime(task.dueAt, timeZone),
+    dueAt: task.dueAt === null ? null : new Date(task.dueAt).toISOString(),
     durationMin: task.durationMin,
     done: task.done,
-    createdAt: formatDateTime(task.createdAt, timeZone),
+    createdAt: new Date(task.createdAt).toISOString(),
   };
 }

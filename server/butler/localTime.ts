@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays, format, formatISO, parseISO } from 'date-fns';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { addDays, formatISO, parseISO } from 'date-fns';
 import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 
 /** Times that the planner chooses freely are multiples of five minutes. */
@@ -16,20 +16,16 @@ export function getLocalHourAt(date: string, hour: number, timeZone: string): nu
 }
 
 export function getLocalDate(timestamp: number, timeZone: string): string {
-  return formatISO(new TZDate(timestamp, timeZone), { representation: 'date' });
+  return convertToWallClock(timestamp, timeZone).toISOString().split('T')[0];
 }
 
 export function shiftDate(date: string, dayCount: number): string {
   return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
 }
 
-/** Returns ISO 8601 text with the offset of `timeZone`. */
-export function formatDateTime(timestamp: number, timeZone: string): string {
-  return formatISO(new TZDate(timestamp, timeZone));
-}
-
 export function formatLocalTime(timestamp: number, timeZone: string): string {
-  return format(new TZDate(timestamp, timeZone), 'H:mm');
+  const wallClock = convertToWallClock(timestamp, timeZone);
+  return `${wallClock.getUTCHours()}:${String(wallClock.getUTCMinutes()).padStart(2, '0')}`;
 }
 
 export function formatMinutes(durationMin: number): string {
@@ -45,4 +41,9 @@ export function roundUpToStep(timestamp: number): number {
 
 export function roundDownToStep(timestamp: number): number {
   return Math.floor(timestamp / TIME_STEP_MS) * TIME_STEP_MS;
+}
+
+/** Returns a Date whose UTC fields show the local time. `TZDate` makes several slow Intl calls. */
+function convertToWallClock(timestamp: number, timeZone: string): Date {
+  return new Date(timestamp + convertMinutesToMs(tzOffset(timeZone, new Date(timestamp))));
 }

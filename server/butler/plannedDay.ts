@@ -38,6 +38,7 @@ export interface PlannedDay {
   events: PlannedEvent[];
   firstCommitment: PlannedEvent | null;
   firstDeparture: Departure | null;
+  leavesBeforeNoon: boolean;
   hasOuting: boolean;
   /** Commitments that start before `date` does and that the user has yet to return from. */
   eveningCommitments: PlannedEvent[];
@@ -47,16 +48,19 @@ export function buildPlannedDay(request: ButlerRequest, now: number): PlannedDay
   const { date, timeZone } = request;
   const alarmAt = parseAlarm(request);
   const dayStartAt = Math.min(getLocalHourAt(date, DAY_START_HOUR, timeZone), alarmAt ?? Infinity);
-  const allEvents = request.events
-    .map(parseEvent)
+  const midnightAt = getLocalHourAt(date, 0, timeZone);
+  const allEvents = request.events.map(parseEvent);
+  const events = selectDayEvents(allEvents, request, dayStartAt)
+    .map((event) => markOvernightTravel(event, midnightAt))
     .sort((left, right) => getReadyBy(left) - getReadyBy(right));
-  const events = selectDayEvents(allEvents, request, dayStartAt);
   const commitments = events.filter(isCommitment);
+  const firstDeparture = findFirstDeparture(commitments);
+  const noonAt = getLocalHourAt(date, NOON_HOUR, timeZone);
   return {
     date,
     timeZone,
     now,
-    noonAt: getLocalHourAt(date, NOON_HOUR, timeZone),
+    noonAt,
     alarmAt,
     sleepGoalMin: request.sleepGoalMin,
     preparationMin: request.preparationMin,
@@ -64,7 +68,8 @@ export function buildPlannedDay(request: ButlerRequest, now: number): PlannedDay
     recentSleep: summarizeRecentSleep(request),
     events,
     firstCommitment: commitments.at(0) ?? null,
-    firstDeparture: findFirstDeparture(commitments),
+    firstDeparture,
+    leavesBeforeNoon: firstDeparture !== null && firstDeparture.leaveBy < noonAt,
     hasOuting: events.some(isOuting),
     eveningCommitments: allEvents.filter(
       (event) => isCommitment(event) && event.startAt < dayStartAt && getReturnAt(event) > now,
@@ -96,6 +101,12 @@ function selectDayEvents(
     // A trip that is already under way needs no packing.
     return { ...event, kinds: event.kinds.filter((kind) => !isTravelKind(kind)) };
   });
+}
+
+/** Nobody wakes for a departure on the previous day: the user travels overnight or stays nearby. */
+function markOvernightTravel(event: PlannedEvent, midnightAt: number): PlannedEvent {
+  const isOvernight = event.departure !== null && event.departure.leaveBy < midnightAt;
+  return isOvernight ? { ...event, departure: null, needsOvernightTravel: true } : event;
 }
 
 function findFirstDeparture(events: PlannedEvent[]): Departure | null {

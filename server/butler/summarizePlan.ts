@@ -1,5 +1,6 @@
+import type { PlannedEvent } from './events/parseEvent';
 import { quoteTitle } from './events/quoteTitle';
-import { formatLocalTime, formatMinutes, getLocalDate } from './localTime';
+import { formatLocalTime, formatMinutes } from './localTime';
 import type { PlannedDay } from './plannedDay';
 import type { Morning } from './schedule/planMorning';
 
@@ -13,12 +14,20 @@ function describeFirstEvent(day: PlannedDay): string {
   if (event === null) {
     return day.events.length === 0
       ? 'カレンダーにご予定はありません。気持ちよく一日を始める支度だけ、ご用意しました。'
-      : '出発時刻の決まったご予定はありません。起きる時刻に合わせて、段取りを整えました。';
+      : '出発時刻の決まったご予定はありません。無理のない段取りをご用意しました。';
   }
-  const subject = `${formatDayTime(event.startAt, day)}の${quoteTitle(event.title)}`;
-  return event.departure
-    ? `${subject}に向けて、**${formatDayTime(event.departure.leaveBy, day)}**の出発から逆算しました。`
-    : `${subject}に向けて、段取りを整えました。`;
+  const subject = `${formatLocalTime(event.startAt, day.timeZone)}の${quoteTitle(event.title)}`;
+  if (event.departure) {
+    return `${subject}に向けて、**${formatLocalTime(event.departure.leaveBy, day.timeZone)}**の出発から逆算しました。`;
+  }
+
+  return `${subject}に向けて、段取りを整えました。${describeMissingTravel(event)}`;
+}
+
+function describeMissingTravel({ isOnline, needsOvernightTravel }: PlannedEvent): string {
+  if (needsOvernightTravel)
+    return '当日の出発では間に合わないため、前日までの移動をご検討ください。';
+  return isOnline ? '' : '出発時刻が決まっていないため、移動の時間は含んでいません。';
 }
 
 function describeFit(day: PlannedDay, morning: Morning, unfittedCount: number): string {
@@ -27,11 +36,5 @@ function describeFit(day: PlannedDay, morning: Morning, unfittedCount: number): 
   }
   const shortfall = `このままでは、朝の時間が**${formatMinutes(morning.shortfallMin)}**足りません。`;
   if (morning.advisedWakeAt <= day.now) return shortfall;
-  return `${shortfall}**${formatDayTime(morning.advisedWakeAt, day)}**に起きれば収まります。`;
-}
-
-/** A long trip can start on the evening before the planned date. */
-function formatDayTime(timestamp: number, { date, timeZone }: PlannedDay): string {
-  const prefix = getLocalDate(timestamp, timeZone) < date ? '前日' : '';
-  return prefix + formatLocalTime(timestamp, timeZone);
+  return `${shortfall}**${formatLocalTime(morning.advisedWakeAt, day.timeZone)}**に起きれば収まります。`;
 }

@@ -1,17 +1,18 @@
-// Patterns match a title after NFKC normalisation and lowercasing. Hiragana and katakana are
-// interchangeable. In each table the first match wins, so a specific kind precedes a general one.
+// Patterns match a title after NFKC normalisation and lowercasing. A katakana keyword also
+// matches in hiragana. In each table the first match wins, so specific kinds come first.
 
 /** Activities that need the user somewhere else, unless the event is online. */
 export const OUTING_PATTERNS = {
   funeral: /葬儀|葬式|告別式|通夜|法事|法要|[回周]忌|四十九日|納骨/,
   wedding: /結婚式|披露宴|挙式|ウ[ェエ]ディング|\bwedding\b/,
   interviewing: /面接(官|担当|対応|同席)|(候補者|応募者)\S{0,3}面[接談]/,
-  interview: /面接|カジュアル面談|[次終]選考|(会社|企業)説明会|合説|o[bg]訪問|job interview/,
-  exam: /試験|入試|模試|受験|考査|検定|[英漢]検|toeic|toefl|ielts|(期末|中間|定期|共通|実力|小)テスト/,
+  interview:
+    /面接(?!の?(練習|対策))|カジュアル面談|[次終]選考|(会社|企業)説明会|合説|o[bg]訪問|job interview/,
+  exam: /試験|入試|模試|受験(?![料票])|考査|検定(?!料)|[英漢]検|toeic|toefl|ielts|(期末|中間|定期|共通|実力|小)テスト/,
   presentation:
-    /プレゼン(?!ト)|登壇|報告会|(研究|成果|卒論|修論|学会|ゼミ|中間|最終)発表|presentation/,
+    /プレゼン(?!ト|の?練習)|登壇|報告会|(研究|成果|卒論|修論|学会|ゼミ|中間|最終)発表|presentation/,
   clientVisit:
-    /商談|客先(打ち?合|会議|mtg)?|往訪|[社様先客業]へ?\s?訪問|外回り|アポ(?!ロ)|挨拶(回|まわ)り/,
+    /商談|客先(打ち?合|会議|mtg)?|往訪|(?<!家庭)訪問(?![看介診])|外回り|アポ(?!ロ)|挨拶(回|まわ)り/,
   ceremony: /(入学|卒業|入園|卒園|入社|内定|成人|表彰|授賞)式|式典|七五三|宮参り/,
   schoolOuting: /運動会|体育祭|遠足|校外学習|社会科見学|芋(掘|ほ)り/,
   schoolVisit: /参観|保護者(会|面談)|[三二]者(面|懇)談|学級懇談|\bpta|学芸会|お?遊戯会|学校説明会/,
@@ -23,8 +24,8 @@ export const OUTING_PATTERNS = {
     /健康診断|人間ドッ[クグ]|(?<!(妊婦|[歳才月]半?児?|乳幼?児|産後)\s?)健診|[胃腸]カメラ|内視鏡/,
   hospital:
     /病院|医院|クリニック|通院|診察|受診|[検健]診|(内|外|眼|皮膚|皮フ|耳鼻|咽喉|小児|婦人)科|リハビリ/,
-  spectating:
-    /観戦|(?<!ド)ライ[ブヴ](?!ラリ)|\blive\b|コンサート|フェス|観劇|ミュージカル|演奏会|公演|映画/,
+  entertainment:
+    /観戦|(?<!ド)ライ[ブヴ](?!ラリ)|\blive\b|コンサート|(?<!マニ)フェス|観劇|ミュージカル|演奏会|公演|映画|美術館|水族館|動物園|遊園地|ディズニー|\busj\b/,
   golf: /ゴルフ|\bgolf\b|打ちっ(ぱな|放)し/,
   outdoor:
     /登山|山登り|ハイキング|(?<!ブート)キャンプ|(?<!お)釣り|\bbbq\b|バーベキュー|(?<!ウ[イィ])スキー(?![マム])|スノボ/,
@@ -37,20 +38,20 @@ export const OUTING_PATTERNS = {
   salon: /美容[院室]|床屋|散髪|理[容髪]|ヘア(カット|カラー|サロン)/,
   dining:
     /会食|飲み(会|$|\s|@)|[歓送]迎会|送別会|忘年会|新年会|懇親会|同窓会|女子会|食事会|宴会|接待|ディナー|(?<![ブフ])ランチ(?!ャ)|(?<!アップ|バリ)デート|dinner|lunch/,
+  shift: /出勤|出社|(?<![ロガラ])バイト|パート(?![ナ\d])|シフト|[早遅]番|[日夜]勤|当直|インターン/,
 } satisfies Record<string, RegExp>;
 
 /** Activities that start on time but may take place at home. */
 export const APPOINTMENT_PATTERNS = {
   moving: /引っ?越/,
   meeting:
-    /会議|打ち?合|うちあわせ|ミーティング|mtg|meeting|1\s?on\s?1|面談|定例|朝会|朝礼|キックオフ|レビュー/,
-  shift: /出勤|出社|(?<![ロガラ])バイト|パート(?![ナ\d])|シフト|[早遅]番|[日夜]勤|当直/,
+    /会議|打ち?合|うちあわせ|ミーティング|mtg|meeting|1\s?on\s?1|面談|定例|朝会|朝礼|来客|キックオフ|レビュー(?!対応)/,
 } satisfies Record<string, RegExp>;
 
 /** Calendar entries that do not occupy the user. */
 export const REMINDER_PATTERNS = {
   lunchBox: /弁当/,
-  garbage: /(?<![人い])ゴミ(?![箱袋拾])|資源回収|古紙回収/,
+  garbage: /(?<!人)ゴミ(?![箱袋拾])|資源回収|古紙回収/,
   anniversary: /誕生[日会]|(?<!(建国|憲法|創立|開校))記念日|バースデ[ーイ]|birthday|[母父]の日/,
   deadline: /締め?切|〆切?|しめきり|納期|提出|期限/,
   delivery:
@@ -79,12 +80,20 @@ export type EventKind =
   | keyof typeof TRIP_PATTERNS
   | keyof typeof TRANSPORT_PATTERNS;
 
+/** Without a place these may well happen at home and at any time: 朝ヨガ, ランチ, 映画. */
+const CASUAL_KINDS: EventKind[] = ['sport', 'dining', 'entertainment'];
+
 export function isTravelKind(kind: EventKind): boolean {
   return kind in TRIP_PATTERNS || kind in TRANSPORT_PATTERNS;
 }
 
+/** True when the kind alone, without a place, shows that the user goes out. */
 export function isOutingKind(kind: EventKind): boolean {
-  return kind in OUTING_PATTERNS || isTravelKind(kind);
+  return (kind in OUTING_PATTERNS && !CASUAL_KINDS.includes(kind)) || isTravelKind(kind);
+}
+
+export function isAppointmentKind(kind: EventKind): boolean {
+  return kind in APPOINTMENT_PATTERNS;
 }
 
 export function isReminderKind(kind: EventKind): boolean {

@@ -1,7 +1,7 @@
 import type { ButlerEvent } from '@contracts/butler';
 import type { TravelMode } from '@contracts/travel';
 import { classifyTitle } from './classifyTitle';
-import { isOutingKind, isReminderKind, type EventKind } from './eventKinds';
+import { isAppointmentKind, isOutingKind, type EventKind } from './eventKinds';
 
 export interface PlannedEvent {
   title: string;
@@ -11,15 +11,21 @@ export interface PlannedEvent {
   isAllDay: boolean;
   isOnline: boolean;
   departure: { leaveBy: number; mode: TravelMode } | null;
+  /** True when the user would have to leave on an earlier date; `departure` is then null. */
+  needsOvernightTravel: boolean;
 }
 
-export function parseEvent({ startAt, endAt, departure, ...event }: ButlerEvent): PlannedEvent {
+export function parseEvent(event: ButlerEvent): PlannedEvent {
+  const { title, isAllDay, isOnline, departure } = event;
   return {
-    ...event,
-    kinds: classifyTitle(event.title),
-    startAt: Date.parse(startAt),
-    endAt: Date.parse(endAt),
+    title,
+    kinds: classifyTitle(title),
+    startAt: Date.parse(event.startAt),
+    endAt: Date.parse(event.endAt),
+    isAllDay,
+    isOnline,
     departure: departure && { leaveBy: Date.parse(departure.leaveBy), mode: departure.mode },
+    needsOvernightTravel: false,
   };
 }
 
@@ -29,11 +35,12 @@ export function parseEvent({ startAt, endAt, departure, ...event }: ButlerEvent)
  */
 export function isCommitment(event: PlannedEvent): boolean {
   if (event.isAllDay) return false;
-  return event.departure !== null || event.isOnline || !event.kinds.every(isReminderKind);
+  return event.isOnline || isOuting(event) || event.kinds.some(isAppointmentKind);
 }
 
 export function isOuting(event: PlannedEvent): boolean {
-  return event.departure !== null || (!event.isOnline && event.kinds.some(isOutingKind));
+  if (event.departure !== null || event.needsOvernightTravel) return true;
+  return !event.isOnline && event.kinds.some(isOutingKind);
 }
 
 /** Returns the time at which the user must be ready for `event`. */

@@ -6,10 +6,12 @@ import { findEarliestStart, findLatestStart, type Interval } from './intervals';
 const EARLY_PHASES: Phase[] = [
   'earlyEvening',
   'waking',
+  'dressing',
   'chores',
   'breakfast',
   'grooming',
   'spare',
+  'afterSpare',
 ];
 /** Tasks of these phases may follow a commitment that the user attends from home. */
 const LEAVING_PHASES: Phase[] = ['door', 'lockUp', 'outside'];

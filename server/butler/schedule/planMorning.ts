@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { getReadyBy, isCommitment } from '@server/butler/events/parseEvent';
+import { getReadyBy, isCommitment, isOuting } from '@server/butler/events/parseEvent';
 import {
   convertMinutesToMs,
   getLocalHourAt,
@@ -12,8 +12,8 @@ import { findLatestWindowStart, type Deadlines, type TimeWindow } from './layOut
 import { findEarliestBedtime } from './planNight';
 
 const DEFAULT_WAKE_HOUR = 7;
-/** A suggested wake time leaves this much room for optional tasks. */
-const SPARE_MIN = 15;
+const OPTIONAL_TASK_MARGIN_MIN = 15;
+const UNKNOWN_TRAVEL_MARGIN_MIN = 75;
 
 export interface Morning {
   /** The alarm, or the suggested time without one. */
@@ -50,17 +50,26 @@ function findDeadlines({ events, firstCommitment, firstDeparture }: PlannedDay):
   };
 }
 
-/** Prefers the default hour, or a later time that completes the sleep goal, if the morning allows. */
+/** Returns the preferred wake time, or an earlier one if the morning needs it, but no past one. */
 function suggestWakeTime(day: PlannedDay, requiredTasks: Task[], latestWakeAt: number): number {
+  const { firstCommitment } = day;
+  const isTravelUnknown = firstCommitment?.departure === null && !firstCommitment.isOnline;
+  const marginMin = isTravelUnknown ? UNKNOWN_TRAVEL_MARGIN_MIN : OPTIONAL_TASK_MARGIN_MIN;
+  const neededAt = roundDownToStep(latestWakeAt - convertMinutesToMs(marginMin));
   const bedtimeAt = findEarliestBedtime(
     day,
     filterByPeriod(requiredTasks, 'tonight'),
     latestWakeAt,
   );
-  const restedAt = Math.max(
-    getLocalHourAt(day.date, DEFAULT_WAKE_HOUR, day.timeZone),
-    roundUpToStep(bedtimeAt + convertMinutesToMs(day.sleepGoalMin)),
+  return Math.max(
+    Math.min(findPreferredWakeTime(day, bedtimeAt), neededAt),
+    roundUpToStep(day.now),
   );
-  const unhurriedAt = roundDownToStep(latestWakeAt - convertMinutesToMs(SPARE_MIN));
-  return Math.max(Math.min(restedAt, unhurriedAt), roundUpToStep(day.now));
+}
+
+/** After a late night the user sleeps in, unless an all-day outing may start at any hour. */
+function findPreferredWakeTime(day: PlannedDay, bedtimeAt: number): number {
+  const defaultWakeAt = getLocalHourAt(day.date, DEFAULT_WAKE_HOUR, day.timeZone);
+  if (day.events.some((event) => event.isAllDay && isOuting(event))) return defaultWakeAt;
+  return Math.max(defaultWakeAt, roundUpToStep(bedtimeAt + convertMinutesToMs(day.sleepGoalMin)));
 }

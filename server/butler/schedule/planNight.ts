@@ -14,6 +14,8 @@ export interface Night {
   bedtimeAt: number;
   /** True when the bedtime that the sleep goal calls for can no longer be met. */
   isLate: boolean;
+  /** True when no time is left to sleep before the wake time. */
+  isOver: boolean;
   window: TimeWindow;
 }
 
@@ -22,10 +24,12 @@ export function planNight(day: PlannedDay, requiredTasks: Task[], wakeAt: number
   const sleepMin = day.sleepGoalMin + (day.recentSleep?.bedtimeAdvanceMin ?? 0);
   const idealBedtimeAt = roundDownToStep(wakeAt - convertMinutesToMs(sleepMin));
   const earliestBedtimeAt = findEarliestBedtime(day, requiredTasks, wakeAt);
-  const bedtimeAt = Math.min(Math.max(idealBedtimeAt, earliestBedtimeAt), wakeAt);
+  const isOver = earliestBedtimeAt >= wakeAt;
+  const bedtimeAt = isOver ? idealBedtimeAt : Math.max(idealBedtimeAt, earliestBedtimeAt);
   return {
     bedtimeAt,
     isLate: bedtimeAt > idealBedtimeAt,
+    isOver,
     window: {
       openedAt: -Infinity,
       startAt: Math.max(findFreeAt(day, wakeAt), bedtimeAt - convertMinutesToMs(EVENING_MIN)),

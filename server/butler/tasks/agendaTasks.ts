@@ -17,13 +17,12 @@ export function listAgendaTasks(day: PlannedDay): Task[] {
 function listMissingPlaceTasks({ events }: PlannedDay): Task[] {
   const firstOuting = events.filter(isCommitment).find(isOuting);
   if (!firstOuting) return [];
-  return includeIf(firstOuting.departure === null, {
+  return includeIf(firstOuting.departure === null && !firstOuting.needsOvernightTravel, {
     key: 'addEventPlace',
     phase: 'earlyEvening',
     durationMin: 5,
     text: '予定タブで行き先を設定する',
-    note: `${quoteTitle(firstOuting.title)}までの移動時間は、まだ段取りに入っていません。場所がわかれば逆算いたします。`,
-    isRequired: true,
+    note: `${quoteTitle(firstOuting.title)}の場所がわかれば、出発の時刻から逆算いたします。`,
   });
 }
 

@@ -53,7 +53,7 @@ function explainBedtime(
   const wakeTime = formatLocalTime(morning.advisedWakeAt, timeZone);
   const duration = formatMinutes(differenceInMinutes(morning.advisedWakeAt, night.bedtimeAt));
   const outlook = `${wakeTime}まで**${duration}**お休みになれます。`;
-  if (night.isLate) return `今夜は欠かせないことだけに絞りました。${outlook}`;
+  if (night.isLate) return `睡眠を優先して、支度は最小限にしました。${outlook}`;
   if (!recentSleep?.bedtimeAdvanceMin) return `${outlook}どうぞごゆっくり。`;
 
   const { nightCount, meanDurationMin, bedtimeAdvanceMin } = recentSleep;

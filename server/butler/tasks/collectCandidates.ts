@@ -2,7 +2,7 @@ import type { PlannedDay } from '@server/butler/plannedDay';
 import { listAgendaTasks } from './agendaTasks';
 import { listCommuteTasks } from './commuteTasks';
 import { listEventTasks } from './eventTasks';
-import { listPreparationTasks } from './preparationTasks';
+import { addPreparationTasks } from './preparationTasks';
 import { listRoutineTasks } from './routineTasks';
 import { listSleepTasks } from './sleepTasks';
 import type { Task } from './task';
@@ -19,13 +19,11 @@ export interface Candidates {
 }
 
 export function collectCandidates(day: PlannedDay): Candidates {
-  const dayTasks = listDayTasks(day).map((task) => adaptToDeparture(task, day));
+  const dayTasks = removeRedundantTasks(listDayTasks(day)).map((task) =>
+    adaptToDeparture(task, day),
+  );
   const routineTasks = [...listCommuteTasks(day), ...listRoutineTasks(day)];
-  const tasks = removeRedundantTasks([
-    ...dayTasks,
-    ...listPreparationTasks(day, removeRedundantTasks(dayTasks)),
-    ...routineTasks,
-  ]);
+  const tasks = removeRedundantTasks([...addPreparationTasks(day, dayTasks), ...routineTasks]);
   return {
     required: tasks.filter((task) => task.isRequired),
     situational: filterOptional(tasks).filter((task) => !routineTasks.includes(task)),
@@ -44,14 +42,14 @@ function listDayTasks(day: PlannedDay): Task[] {
   ];
   const eventTasks = removeRedundantTasks(interleaveTasks(eventTaskLists.map(filterOptional)));
   return [
-    ...[...eventTaskLists, ...otherTaskLists].flat().filter((task) => task.isRequired),
+    ...[...otherTaskLists, ...eventTaskLists].flat().filter((task) => task.isRequired),
     ...interleaveTasks([eventTasks, ...otherTaskLists.map(filterOptional)]),
   ];
 }
 
-/** Without a departure time, a door task follows the preparation. */
+/** Without a departure time, a door task follows the morning's other tasks. */
 function adaptToDeparture(task: Task, { firstDeparture }: PlannedDay): Task {
-  return task.phase === 'door' && firstDeparture === null ? { ...task, phase: 'spare' } : task;
+  return task.phase === 'door' && firstDeparture === null ? { ...task, phase: 'afterSpare' } : task;
 }
 
 /** Keeps the first task of each key, unless another task replaces that key. */

@@ -26,7 +26,7 @@ const TASKS_BY_MODE: Record<TravelMode, Task[]> = {
       phase: 'chores',
       durationMin: 5,
       text: '電車やバスの運行状況を確かめる',
-      note: '遅れが出ていても、早めにわかれば間に合わせられます。',
+      note: '遅れが出ていても、早めにわかれば別の経路を選べます。',
     },
     {
       key: 'checkFareCard',
@@ -63,7 +63,13 @@ const TASKS_BY_MODE: Record<TravelMode, Task[]> = {
   ],
 };
 
-export function listCommuteTasks({ hasOuting, firstDeparture }: PlannedDay): Task[] {
+export function listCommuteTasks({
+  hasOuting,
+  firstDeparture,
+  leavesBeforeNoon,
+}: PlannedDay): Task[] {
   if (!hasOuting) return [];
-  return [...OUTING_TASKS, ...(firstDeparture ? TASKS_BY_MODE[firstDeparture.mode] : [])];
+  // A traffic check after waking says nothing about a trip in the afternoon.
+  if (firstDeparture === null || !leavesBeforeNoon) return OUTING_TASKS;
+  return [...OUTING_TASKS, ...TASKS_BY_MODE[firstDeparture.mode]];
 }

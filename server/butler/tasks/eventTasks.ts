@@ -23,22 +23,21 @@ const TASKS_BY_KIND: Record<EventKind, EventTask[]> = {
   ...HOUSEHOLD_TASKS,
 };
 
-/** Returns one task list for each kind of each event. Lists of the same kind repeat their keys. */
+/** Returns one task list for each event. Events of the same kind repeat their keys. */
 export function listEventTasks({ events, timeZone }: PlannedDay): Task[][] {
-  return events.flatMap((event) => event.kinds.map((kind) => listKindTasks(kind, event, timeZone)));
+  return events.map((event) =>
+    event.kinds
+      .flatMap((kind) => TASKS_BY_KIND[kind])
+      .filter((task) => !event.isOnline || task.appliesOnline)
+      .map((task, index) =>
+        index === 0 ? { ...task, note: introduceEvent(event, timeZone) + task.note } : task,
+      ),
+  );
 }
 
-function listKindTasks(kind: EventKind, event: PlannedEvent, timeZone: string): Task[] {
-  return TASKS_BY_KIND[kind]
-    .filter((task) => !event.isOnline || task.appliesOnline)
-    .map((task, index) =>
-      index === 0 ? { ...task, note: introduceEvent(kind, event, timeZone) + task.note } : task,
-    );
-}
-
-function introduceEvent(kind: EventKind, event: PlannedEvent, timeZone: string): string {
+function introduceEvent(event: PlannedEvent, timeZone: string): string {
   const title = quoteTitle(event.title);
-  if (isReminderKind(kind)) return `カレンダーに${title}とあります。`;
-  if (event.isAllDay) return `${title}の日です。`;
-  return `**${formatLocalTime(event.startAt, timeZone)}**から${title}です。`;
+  if (event.kinds.every(isReminderKind)) return `カレンダーに${title}とあります。`;
+  if (event.isAllDay) return `${title}のご予定です。`;
+  return `**${formatLocalTime(event.startAt, timeZone)}**に${title}のご予定です。`;
 }

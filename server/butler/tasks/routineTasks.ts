@@ -10,7 +10,7 @@ const DAILY_TASKS: Task[] = [
     phase: 'windDown',
     durationMin: 5,
     text: '枕元を整え、スマートフォンを充電する',
-    note: '朝のアラームまで、電池の心配がなくなります。',
+    note: '目が覚めるまで、電池切れの心配がありません。',
   },
   {
     key: 'stretchBeforeBed',

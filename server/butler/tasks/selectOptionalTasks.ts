@@ -2,8 +2,9 @@ import type { ButlerPeriod } from '@contracts/butler';
 import type { Candidates } from './collectCandidates';
 import { filterByPeriod, type Task } from './task';
 
+/** Routine tasks fill a period up to this size, within the bounds of `ROUTINE_COUNT`. */
 const TARGET_TASK_COUNT = 5;
-const MAX_SITUATIONAL_COUNT: Record<ButlerPeriod, number> = { tonight: 3, morning: 2 };
+const MAX_SITUATIONAL_COUNT = 3;
 const ROUTINE_COUNT = { min: 1, max: 2 };
 /** A task that was never ticked keeps its default rank until it has been offered this often. */
 const DEMOTION_OFFER_COUNT = 3;
@@ -30,7 +31,7 @@ export function selectOptionalTasks(
 ): Task[] {
   const situationalTasks = selectPage(
     filterByPeriod(candidates.situational, period),
-    MAX_SITUATIONAL_COUNT[period],
+    MAX_SITUATIONAL_COUNT,
     preferences,
   );
   const freeCount =

@@ -3,10 +3,12 @@ import type { ButlerPeriod } from '@contracts/butler';
 const TONIGHT_PHASES = ['earlyEvening', 'bath', 'evening', 'windDown', 'lightsOut'] as const;
 const MORNING_PHASES = [
   'waking',
+  'dressing',
   'chores',
   'breakfast',
   'grooming',
   'spare',
+  'afterSpare',
   'beforeCall',
   'door',
   'lockUp',

@@ -1,4 +1,5 @@
 import type { Forecast } from '@contracts/weather';
+import { getLocalHourAt } from '@server/butler/localTime';
 import type { PlannedDay } from '@server/butler/plannedDay';
 import { includeIf, type Task } from './task';
 
@@ -8,6 +9,7 @@ const COLD_MORNING_C = 5;
 const WARM_NIGHT_C = 25;
 const HOT_DAY_C = 30;
 const WIDE_RANGE_C = 10;
+const STRONG_SUN_END_HOUR = 16;
 
 export function listTemperatureTasks(day: PlannedDay, forecast: Forecast): Task[] {
   const lowC = forecast.minTemperatureC ?? forecast.temperatureC;
@@ -26,8 +28,7 @@ export function listTemperatureTasks(day: PlannedDay, forecast: Forecast): Task[
 
 function listColdTasks(day: PlannedDay, lowC: number): Task[] {
   const reason = `${formatTemperature(lowC)}まで冷え込む予報です。`;
-  const isDrivingEarly =
-    day.firstDeparture?.mode === 'car' && day.firstDeparture.leaveBy < day.noonAt;
+  const isDrivingEarly = day.firstDeparture?.mode === 'car' && day.leavesBeforeNoon;
   return [
     ...includeIf(isDrivingEarly && lowC <= WINDSHIELD_FROST_C, {
       key: 'defrostWindshield',
@@ -72,7 +73,7 @@ function listHeatTasks(day: PlannedDay, lowC: number | null, highC: number): Tas
       note: `${reason}こまめに飲めるようにしておきましょう。`,
       replaces: ['fillWaterBottle', 'takeWalk'],
     },
-    ...includeIf(day.hasOuting, {
+    ...includeIf(isOutInSun(day), {
       key: 'takeSunProtection',
       phase: 'door',
       durationMin: 1,
@@ -87,6 +88,12 @@ function listHeatTasks(day: PlannedDay, lowC: number | null, highC: number): Tas
       note: `夜も${formatTemperature(WARM_NIGHT_C)}を下回らず、寝苦しくなりそうです。`,
     }),
   ];
+}
+
+function isOutInSun({ firstDeparture, hasOuting, date, timeZone }: PlannedDay): boolean {
+  if (firstDeparture === null) return hasOuting;
+  const sunEndAt = getLocalHourAt(date, STRONG_SUN_END_HOUR, timeZone);
+  return firstDeparture.mode !== 'car' && firstDeparture.leaveBy < sunEndAt;
 }
 
 function formatTemperature(temperatureC: number): string {

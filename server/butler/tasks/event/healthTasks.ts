@@ -16,11 +16,11 @@ export const HEALTH_TASKS = {
   dentist: [
     PACK_INSURANCE_CARD,
     {
-      key: 'packToothbrush',
+      key: 'noteDentalConcerns',
       phase: 'evening',
       durationMin: 5,
-      text: '歯ブラシをかばんに入れる',
-      note: '出先からでも、歯を磨いて向かえます。',
+      text: '歯のことで気になる点をメモする',
+      note: '診てもらう前に、落ち着いて伝えられます。',
     },
   ],
   checkup: [
@@ -29,7 +29,7 @@ export const HEALTH_TASKS = {
       phase: 'earlyEvening',
       durationMin: 5,
       text: '検査の案内で食事の決まりを確かめる',
-      note: '前の晩から、飲食に決まりがあることがあります。',
+      note: '検査によっては、前の晩から飲食が制限されます。',
       isRequired: true,
       replaces: [
         'eatBreakfast',

@@ -51,7 +51,7 @@ export const LEISURE_TASKS = {
     },
     CHARGE_POWER_BANK,
   ],
-  spectating: [
+  entertainment: [
     {
       key: 'checkAdmissionTicket',
       phase: 'evening',

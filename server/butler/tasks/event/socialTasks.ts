@@ -79,10 +79,10 @@ export const SOCIAL_TASKS = {
   anniversary: [
     {
       key: 'writeGreeting',
-      phase: 'evening',
+      phase: 'spare',
       durationMin: 5,
-      text: 'お祝いの言葉を考えておく',
-      note: 'ひと言あるだけで、うれしい一日になります。',
+      text: 'お祝いや感謝のひと言を考える',
+      note: '言葉にして伝えると、うれしい一日になります。',
       appliesOnline: true,
     },
   ],
