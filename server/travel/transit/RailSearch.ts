@@ -9,7 +9,7 @@ import type { Hop, Platform, RailNetwork, Service } from './types';
 /** The mean wait, as a share of the headway. */
 const WAIT_SHARE = 0.5;
 /** Penalties steer the choice of route and are not part of the travel time. */
-const TRANSFER_PENALTY_MIN = 2;
+const TRANSFER_PENALTY_MIN = 1;
 const SURCHARGE_PENALTY_MIN = 30;
 /** How much earlier than needed the last train of the day may arrive. */
 const MAX_EARLY_ARRIVAL_MIN = 45;

@@ -7,9 +7,9 @@ import { readThroughServices } from './throughServices';
 import type { Platform, RailNetwork, Service } from './types';
 
 const TRANSFER_RADIUS_KM = 0.6;
-const SAME_LINE_TRANSFER_MIN = 3;
+const MIN_TRANSFER_MIN = 5;
 /** Stairs and ticket gates, in addition to the walk between the two platforms. */
-const LINE_TRANSFER_MIN = 3.5;
+const TRANSFER_OVERHEAD_MIN = 1.5;
 
 export function loadRailNetwork(): RailNetwork {
   const lines = createPlatforms(loadLines());
@@ -50,6 +50,6 @@ function addArrivals({ hops, hasSurcharge }: Service): void {
 }
 
 function calculateTransferMin(from: Platform, to: Platform): number {
-  if (from === to) return SAME_LINE_TRANSFER_MIN;
-  return LINE_TRANSFER_MIN + calculateDistanceKm(from, to) * WALK_MIN_PER_KM;
+  const walkMin = calculateDistanceKm(from, to) * WALK_MIN_PER_KM;
+  return Math.max(MIN_TRANSFER_MIN, TRANSFER_OVERHEAD_MIN + walkMin);
 }
