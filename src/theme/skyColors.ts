@@ -10,6 +10,8 @@ export interface SkyColors {
   cloud: { highlight: string; shade: string };
   /** From the farthest ridge to the nearest. */
   ridges: readonly [string, string, string];
+  /** Houses and trees on snow. Elsewhere they have the colour of the nearest ridge. */
+  town?: string;
   /** The light around the sun or the moon. */
   glow: string;
 }
@@ -91,9 +93,9 @@ export const SKY_COLORS: Record<WeatherCode, Record<TimeOfDay, SkyColors>> = {
     },
     day: {
       isDark: true,
-      gradient: ['#3A5570', '#476580', '#51718A', '#5A7889'],
-      cloud: { highlight: '#5F768C', shade: '#2F465F' },
-      ridges: ['#496879', '#385766', '#274450'],
+      gradient: ['#36557A', '#426689', '#4D7393', '#567A90'],
+      cloud: { highlight: '#5C7898', shade: '#233A58' },
+      ridges: ['#466880', '#385766', '#274450'],
       glow: '#C5D8E4',
     },
     dusk: {
@@ -117,6 +119,7 @@ export const SKY_COLORS: Record<WeatherCode, Record<TimeOfDay, SkyColors>> = {
       gradient: ['#979FCE', '#B0B0D8', '#CFC0DA', '#EBD2D6'],
       cloud: { highlight: '#F0E4EE', shade: '#A3A5CE' },
       ridges: ['#C3BCDA', '#DEDAEC', '#F6F2F8'],
+      town: '#8388B5',
       glow: '#FFE9DA',
     },
     day: {
@@ -124,6 +127,7 @@ export const SKY_COLORS: Record<WeatherCode, Record<TimeOfDay, SkyColors>> = {
       gradient: ['#87A5C6', '#9DB7D2', '#B5C9DD', '#CEDCE7'],
       cloud: { highlight: '#E6EEF6', shade: '#97AECA' },
       ridges: ['#B2C6DD', '#D5E2EF', '#F3F7FB'],
+      town: '#6F8FA8',
       glow: '#FFFFFF',
     },
     dusk: {
@@ -131,6 +135,7 @@ export const SKY_COLORS: Record<WeatherCode, Record<TimeOfDay, SkyColors>> = {
       gradient: ['#2E3670', '#4A4886', '#6F5892', '#96628C'],
       cloud: { highlight: '#8A68A0', shade: '#3D3F7A' },
       ridges: ['#625490', '#6B63A0', '#716FA8'],
+      town: '#34335F',
       glow: '#FFBFA8',
     },
     night: {
@@ -138,6 +143,7 @@ export const SKY_COLORS: Record<WeatherCode, Record<TimeOfDay, SkyColors>> = {
       gradient: ['#0D1530', '#19264A', '#283A63', '#3B507B'],
       cloud: { highlight: '#465A87', shade: '#18244A' },
       ridges: ['#2C3F6B', '#3B5080', '#4E6494'],
+      town: '#141E3C',
       glow: '#C9D8FF',
     },
   },
@@ -151,10 +157,10 @@ export const SKY_COLORS: Record<WeatherCode, Record<TimeOfDay, SkyColors>> = {
     },
     day: {
       isDark: true,
-      gradient: ['#232F38', '#33444C', '#485C5E', '#627468'],
-      cloud: { highlight: '#5F7376', shade: '#1E2932' },
-      ridges: ['#425754', '#2F4344', '#1E2F32'],
-      glow: '#D5DDB8',
+      gradient: ['#27323F', '#384856', '#4C5F6A', '#63777B'],
+      cloud: { highlight: '#657786', shade: '#1F2A37' },
+      ridges: ['#465A63', '#32444E', '#203038'],
+      glow: '#D8E2DC',
     },
     dusk: {
       isDark: true,
@@ -176,10 +182,9 @@ export const SKY_COLORS: Record<WeatherCode, Record<TimeOfDay, SkyColors>> = {
 export const SKY_DETAIL_COLORS = {
   sun: '#FFFDF2',
   settingSun: '#FFDFA3',
-  moon: '#FFF6DC',
-  morningMoon: '#FFFFFF',
+  moon: '#FFFCF0',
   star: '#FFF8E7',
-  rain: '#EAF3FA',
+  rain: '#F4F9FD',
   snow: '#FFFFFF',
   lightning: '#F3EEFF',
   window: '#FFD58A',

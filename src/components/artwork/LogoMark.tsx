@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
-import { LOGO_COLORS } from '~/theme/artworkColors';
-import { LOGO_SHAPES } from './logoShapes';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { RADIUS } from '~/theme/tokens';
+import { GradientPath } from './GradientPath';
+import { LOGO_BACKGROUND, LOGO_FOREGROUND, LOGO_SIZE } from './logoShapes';
 
 export function LogoMark({ size }: { size: number }): ReactElement {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-      <Circle cx={50} cy={50} r={50} fill={LOGO_COLORS.ground} />
-      {LOGO_SHAPES.map(({ path, color }) => (
-        <Path key={path} d={path} fill={color} />
-      ))}
-    </Svg>
+    <View aria-hidden style={[styles.badge, { width: size, height: size }]}>
+      <Svg width={size} height={size} viewBox={`0 0 ${LOGO_SIZE} ${LOGO_SIZE}`}>
+        {[LOGO_BACKGROUND, ...LOGO_FOREGROUND].map(({ path, colors }) => (
+          <GradientPath key={path} d={path} colors={colors} />
+        ))}
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ badge: { borderRadius: RADIUS.pill, overflow: 'hidden' } });

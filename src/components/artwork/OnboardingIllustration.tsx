@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
-import { PremiumIllustration } from './PremiumIllustration';
+import { DepartureScene } from './onboarding/DepartureScene';
+import { ReportScene } from './onboarding/ReportScene';
+import { WakeScene } from './onboarding/WakeScene';
 
-export type OnboardingPanel = 'wake' | 'report' | 'departure';
+const SCENES = { wake: WakeScene, report: ReportScene, departure: DepartureScene };
 
+export type OnboardingPanel = keyof typeof SCENES;
+
+/** Fills its parent. */
 export function OnboardingIllustration({ panel }: { panel: OnboardingPanel }): ReactElement {
-  return <PremiumIllustration key={panel} />;
+  const Scene = SCENES[panel];
+  return <Scene />;
 }

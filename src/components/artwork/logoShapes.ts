@@ -1,22 +1,45 @@
-import { LOGO_COLORS } from '~/theme/artworkColors';
+import { PALETTE } from '~/theme/artworkColors';
+import { buildCirclePath, buildCrescentPath } from './paths';
 
 /** The side of the square that the logo's coordinates refer to. */
 export const LOGO_SIZE = 100;
 
-/** Extends past the square, because Android's adaptive icon has a margin for parallax. */
-export const LOGO_GROUND_PATH =
-  'M-25 76Q-4 66 14 66Q36 60 50 73Q64 60 86 66Q104 66 125 76V125H-25Z';
+export interface LogoShape {
+  path: string;
+  /** A gradient from the top of the shape to its bottom. */
+  colors: readonly string[];
+}
 
-/** A sun rises from an open book under the morning moon: あさよみ, "reading the morning". */
-export const LOGO_SHAPES = [
-  { color: LOGO_COLORS.sun, path: 'M29.2 57.2A21 21 0 1 1 70.8 57.2Q58 58 50 65Q42 58 29.2 57.2Z' },
-  { color: LOGO_COLORS.moon, path: 'M72.5 15A9 9 0 1 0 82.5 27A8 8 0 0 1 72.5 15Z' },
+/** Two facing pages that meet at `gutterY`. They also read as hills. */
+function buildPagesPath(crestY: number, gutterY: number): string {
+  const edgeY = crestY + 9;
+  return `M-25 ${edgeY}Q0 ${crestY} 18 ${crestY}Q39 ${crestY} 50 ${gutterY}Q61 ${crestY} 82 ${crestY}Q100 ${crestY} 125 ${edgeY}V125H-25Z`;
+}
+
+/** The sky and the pages extend 25 past the square, to fill Android's adaptive icon margin. */
+export const LOGO_BACKGROUND: LogoShape = {
+  path: 'M-25 -25H125V125H-25Z',
+  colors: [
+    PALETTE.indigo900,
+    PALETTE.indigo800,
+    PALETTE.indigo700,
+    PALETTE.indigo500,
+    PALETTE.rose200,
+    PALETTE.amber400,
+    PALETTE.amber400,
+    PALETTE.amber400,
+    PALETTE.amber400,
+  ],
+};
+
+/** The sun rises from an open book under the morning moon: あさよみ, "reading the morning". */
+export const LOGO_FOREGROUND: LogoShape[] = [
+  { path: buildCrescentPath(71, 25, 9.5), colors: [PALETTE.paper, PALETTE.amber100] },
   {
-    color: LOGO_COLORS.upperPage,
-    path: 'M14 62Q36 56 50 69Q64 56 86 62V69Q64 63 50 74Q36 63 14 69Z',
+    path: buildCirclePath(50, 59, 22),
+    colors: [PALETTE.paper, PALETTE.amber200, PALETTE.amber600],
   },
-  {
-    color: LOGO_COLORS.lowerPage,
-    path: 'M14 72Q36 66 50 77Q64 66 86 72V77Q64 72 50 81Q36 72 14 77Z',
-  },
-] as const;
+  { path: buildPagesPath(61, 73), colors: [PALETTE.paper, PALETTE.teal200, PALETTE.teal200] },
+  { path: buildPagesPath(67, 77), colors: [PALETTE.teal400, PALETTE.teal600, PALETTE.teal600] },
+  { path: buildPagesPath(75, 82), colors: [PALETTE.teal600, PALETTE.teal800, PALETTE.teal900] },
+];
