@@ -39,7 +39,7 @@ export const LOGO_FOREGROUND: LogoShape[] = [
     path: buildCirclePath(50, 59, 22),
     colors: [PALETTE.paper, PALETTE.amber200, PALETTE.amber600],
   },
-  { path: buildPagesPath(61, 73), colors: [PALETTE.paper, PALETTE.teal200, PALETTE.teal200] },
-  { path: buildPagesPath(67, 77), colors: [PALETTE.teal400, PALETTE.teal600, PALETTE.teal600] },
+  { path: buildPagesPath(61, 73), colors: [PALETTE.teal200, PALETTE.teal400, PALETTE.teal400] },
+  { path: buildPagesPath(67, 77), colors: [PALETTE.teal500, PALETTE.teal600, PALETTE.teal600] },
   { path: buildPagesPath(75, 82), colors: [PALETTE.teal600, PALETTE.teal800, PALETTE.teal900] },
 ];

@@ -23,6 +23,7 @@ export function LoopingLayer({
 }: LoopingLayerProps): ReactElement {
   return (
     <Animated.View
+      testID="sky-layer"
       style={[
         styles.layer,
         style,

@@ -70,7 +70,7 @@ function Moon({ timeOfDay, visibility, glowColor, layout }: SunAndMoonProps): Re
         opacity={0.3 * opacity}
       />
       <Circle cx={x} cy={y} r={radius} fill={color} fillOpacity={0.07 * opacity} />
-      <Path d={buildCrescentPath(x, y, radius)} fill={color} fillOpacity={opacity} />
+      <Path testID="moon" d={buildCrescentPath(x, y, radius)} fill={color} fillOpacity={opacity} />
     </>
   );
 }
