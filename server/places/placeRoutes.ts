@@ -1,19 +1,34 @@
-import { placesQuerySchema, placesResponseSchema } from '@contracts/places';
+import { coordinateQuerySchema } from '@contracts/common';
+import { placesQuerySchema, placesResponseSchema, stationsResponseSchema } from '@contracts/places';
 import type { ApiServer, RouteContext } from '@server/http/types';
+import { loadGazetteer, type Gazetteer } from './gazetteer';
+import { searchPlaces } from './placeSearch';
+
+const NEAREST_STATION_COUNT = 8;
 
 export function registerPlaceRoutes(app: ApiServer, context: RouteContext): void {
-  const selectTowns = context.database.prepare<
-    [string],
-    { name: string; lat: number; lon: number }
-  >('SELECT name, lat, lon FROM towns WHERE name = ? LIMIT 8');
+  let gazetteer: Gazetteer | undefined;
+  // The first request loads the tables, which keeps them out of the server's start time.
+  const getGazetteer = (): Gazetteer => (gazetteer ??= loadGazetteer(context.database));
+
   app.get(
     '/places',
     { schema: { querystring: placesQuerySchema, response: { 200: placesResponseSchema } } },
+    ({ query: { q, lat, lon } }) =>
+      searchPlaces(
+        getGazetteer(),
+        q,
+        lat === undefined || lon === undefined ? undefined : { lat, lon },
+      ),
+  );
+
+  app.get(
+    '/stations',
+    { schema: { querystring: coordinateQuerySchema, response: { 200: stationsResponseSchema } } },
     ({ query }) => ({
-      places: selectTowns
-        .all(query.q)
-        .map((town) => ({ ...town, address: town.name, precision: 'town' as const })),
-      isConfident: false,
+      places: getGazetteer()
+        .stations.findNearest(query, NEAREST_STATION_COUNT)
+        .map((station) => getGazetteer().stations.toPlace(station)),
     }),
   );
 }

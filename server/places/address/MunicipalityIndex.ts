@@ -1,0 +1,66 @@
+import type { Coordinate } from '@contracts/common';
+import type { Place } from '@contracts/places';
+import { PointIndex } from '@server/geo/PointIndex';
+import { MultiMap } from '@server/places/MultiMap';
+import type { Municipality } from '@server/places/placeTables';
+import { toSearchKey } from '@server/places/text/searchKey';
+
+const PARENT_NAME = /^.+?郡(?=.+[町村]$)|^.+市(?=.+区$)/;
+
+/** Returns the name without its county or designated city: 瑞穂町, 西区. */
+export function getShortName({ name }: Pick<Municipality, 'name'>): string {
+  return name.replace(PARENT_NAME, '');
+}
+
+/** Returns the name of a prefecture or municipality without its suffix, such as 県 or 市. */
+export function getNameStem(name: string): string {
+  return name.replace(/[都府県市区町村]$/, '');
+}
+
+export function toMunicipalityPlace({ prefecture, name, lat, lon }: Municipality): Place {
+  return { name, address: prefecture + name, lat, lon, precision: 'municipality' };
+}
+
+export class MunicipalityIndex {
+  readonly municipalities: Municipality[];
+  private readonly byCode: Map<string, Municipality>;
+  private readonly byKey = new MultiMap<string, Municipality>();
+  private readonly wardsByCityName = new MultiMap<string, Municipality>();
+  private readonly pointIndex: PointIndex<Municipality>;
+
+  constructor(municipalities: Municipality[]) {
+    this.municipalities = municipalities;
+    this.byCode = new Map(municipalities.map((municipality) => [municipality.code, municipality]));
+    for (const municipality of municipalities) {
+      for (const name of [municipality.name, getShortName(municipality)]) {
+        this.byKey.add(toSearchKey(name), municipality);
+        this.byKey.add(toSearchKey(municipality.prefecture + name), municipality);
+      }
+      const parentName = municipality.name.match(PARENT_NAME)?.[0];
+      if (parentName?.endsWith('市')) this.wardsByCityName.add(parentName, municipality);
+    }
+    this.pointIndex = new PointIndex(
+      municipalities.filter((municipality) => this.listWards(municipality).length === 0),
+    );
+  }
+
+  getByCode(code: string): Municipality {
+    const municipality = this.byCode.get(code);
+    if (!municipality) throw new RangeError(`Unknown municipality code ${code}`);
+    return municipality;
+  }
+
+  /** `key` may include the prefecture and the county or designated city. */
+  findByKey(key: string): Municipality[] {
+    return this.byKey.get(key);
+  }
+
+  findNearest(point: Coordinate): Municipality {
+    return this.pointIndex.findNearest(point, { maxCount: 1 })[0];
+  }
+
+  /** Returns an empty array unless `municipality` is a designated city. */
+  listWards(municipality: Municipality): Municipality[] {
+    return this.wardsByCityName.get(municipality.name);
+  }
+}

@@ -1,0 +1,51 @@
+import type { Gazetteer } from '@server/places/gazetteer';
+import { dropCharacters, listPrefixes } from '@server/places/text/substrings';
+import {
+  isDetailText,
+  isMeetingPointText,
+  removeRailLinePrefix,
+} from '@server/places/text/vocabulary';
+import { lookUpName, type NamedPlaces } from './nameLookup';
+
+export interface NameMentions {
+  mentions: NamedPlaces[];
+  /** The segments that are not part of a name. */
+  otherSegments: string[];
+}
+
+export const MAX_NAME_LENGTH = 30;
+const MAX_NAME_SEGMENT_COUNT = 4;
+const MAX_MENTION_COUNT = 6;
+
+/** Finds the names that fill whole segments, apart from a floor, room or exit at their end. */
+export function findNameMentions(gazetteer: Gazetteer, segments: string[]): NameMentions {
+  const mentions: NamedPlaces[] = [];
+  const otherSegments: string[] = [];
+  let index = 0;
+  while (index < segments.length && mentions.length < MAX_MENTION_COUNT) {
+    const [segment, ...nextSegments] = segments.slice(index, index + MAX_NAME_SEGMENT_COUNT);
+    const stationText = removeRailLinePrefix(segment);
+    const result =
+      readLeadingName(gazetteer, [segment, ...nextSegments]) ??
+      readLeadingName(gazetteer, stationText === segment ? [] : [stationText]);
+    if (result) mentions.push(result.mention);
+    else if (stationText !== '') otherSegments.push(segment);
+    index += result?.segmentCount ?? 1;
+  }
+  return { mentions, otherSegments: [...otherSegments, ...segments.slice(index)] };
+}
+
+function readLeadingName(
+  gazetteer: Gazetteer,
+  segments: string[],
+): { mention: NamedPlaces; segmentCount: number } | undefined {
+  for (const key of listPrefixes(segments.join('').slice(0, MAX_NAME_LENGTH))) {
+    const mention = lookUpName(gazetteer, key);
+    if (!mention) continue;
+    const [suffix, ...unusedSegments] = dropCharacters(segments, key.length);
+    if (mention.kind === 'area' ? isMeetingPointText(suffix) : isDetailText(suffix)) {
+      return { mention, segmentCount: segments.length - unusedSegments.length };
+    }
+  }
+  return undefined;
+}
