@@ -20,6 +20,7 @@ import type { ApiServer, RouteContext } from './http/types';
 import type { Mailer } from './mail/smtpMailer';
 import { registerPlaceRoutes } from './places/placeRoutes';
 import { registerTravelRoutes } from './travel/travelRoutes';
+import { registerWeatherRoutes } from './weather/weatherRoutes';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -68,5 +69,6 @@ function registerProtectedRoutes(app: ApiServer, options: ServerOptions): void {
   registerEntitlementRoutes(app, options);
   registerPlaceRoutes(app, options);
   registerTravelRoutes(app, options);
+  registerWeatherRoutes(app, options);
   registerButlerRoutes(app, options);
 }

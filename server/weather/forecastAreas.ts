@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { Coordinate } from '@contracts/common';
 
 /** One of the Japan Meteorological Agency's 142 primary subdivisions (一次細分区域). */
 export interface ForecastArea {
@@ -8,6 +9,8 @@ export interface ForecastArea {
   name: string;
   /** Names of municipalities in the area: its main towns and those along its borders. */
   towns: string[];
+  /** Islands and districts that are far from their municipality's office, or in another area. */
+  districts?: (Coordinate & { name: string })[];
 }
 
 export function loadForecastAreas(): ForecastArea[] {
