@@ -1,17 +1,9 @@
 import type { AlarmSoundId } from '~/domain/sound/catalog';
-
-const ALARM_SOUND_NAMES: Record<AlarmSoundId, string> = {
-  morning_light: '朝の光',
-  birdsong: '小鳥のさえずり',
-  marimba: 'マリンバ',
-  music_box: 'オルゴール',
-  bright_bell: 'ベル',
-};
+import { SOUND_NAMES } from './sounds';
 
 /** Text that Android shows outside the app. */
 export const PLATFORM_TEXT = {
-  formatAlarmChannel: (soundId: AlarmSoundId): string =>
-    `アラーム（${ALARM_SOUND_NAMES[soundId]}）`,
+  formatAlarmChannel: (soundId: AlarmSoundId): string => `アラーム（${SOUND_NAMES[soundId]}）`,
   reminderChannel: 'リマインダー',
   departureChannel: '出発のお知らせ',
   lockScreenTitle: 'あさよみ',
