@@ -1,5 +1,6 @@
 import {
   APPOINTMENT_PATTERNS,
+  MEAL_PATTERNS,
   OUTING_PATTERNS,
   REMINDER_PATTERNS,
   TRANSPORT_PATTERNS,
@@ -17,6 +18,7 @@ const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 /** A title has at most one kind from each group. */
 const MATCHER_GROUPS = [
   { ...OUTING_PATTERNS, ...APPOINTMENT_PATTERNS, ...REMINDER_PATTERNS },
+  MEAL_PATTERNS,
   TRIP_PATTERNS,
   TRANSPORT_PATTERNS,
 ].map(compileMatchers);
@@ -30,15 +32,17 @@ const FALSE_KEYWORDS = [
   /(単体|結合|総合|負荷|性能|受け?入れ?|動作|耐久|臨床)試験|試験(運用|導入|監督|環境)|試験場/g,
   /(病院|医院|クリニック|歯科)(?=\s?(訪問|[日夜]勤|勤務|当直|バイト|実習))/g,
   /天皇誕生日|(賞味|消費|有効)期限|[アデ]パート|ライブ配信|薬\s?飲み|シフト(?=提出)/g,
+  /(夜勤|当直)明け|(結婚式|披露宴)(?=の?\s?([2二]次会|前撮り))/g,
   /(夫|妻|旦那|主人|息子|娘|[部課社]長|さん)[のは:]?\s?\p{sc=Han}{0,4}(出張|旅行|合宿)(?!に?同行)/gu,
-  /(夫|妻|旦那|主人)[のは:]?\s?(飲み会|ゴルフ|夜勤|出社)/g,
+  /(夫|妻|旦那|主人|パパ|ママ)[のは:]?\s?(飲み会|ゴルフ|夜勤|出社)/g,
 ];
 
 /** Text after a keyword that makes the entry an errand about the event, such as 出張精算. */
 const ERRAND_SUFFIXES = [
-  /^\s?\p{L}{0,5}(準備|手配|申し?込み?|精算|申請|作成|調整|対策|勉強|購入|計画|返信|振り?込み?|支払い?|電話|問い?合わ?せ|見積も?り?|注文|登録|買う|選び|探し)(する)?(?!\p{L})/u,
+  /^\s?\p{L}{0,5}(準備|手配|申し?込み?|精算|申請|作成|調整|対策|勉強|購入|計画|返信|振り?込み?|支払い?|電話|問い?合わ?せ|見積も?り?|注文|登録|解約|退会|買う|取る|選び|探し)(する)?(?!\p{L})/u,
   /^\s?\p{L}{0,5}(予約を?(する|取|とる|入れ|変更|開始)|締め?切|〆|期限)/u,
-  /^(の|についての?)?(打ち?合|会議|ミーティング|mtg|相談|報告(?!会)|結果|合格発表)/,
+  /^(の|についての?)?(打ち?合|会議|ミーティング|mtg|相談|報告(?!会))/,
+  /^の?\s?(結果|合格発表)/,
   /^[のへに]?\s?(お?迎え|見?送り|送迎|交通規制)/,
   /^[のは]?\s?(お?休み|なし|無し|不要|いらない)/,
 ];

@@ -53,7 +53,10 @@ export function findEarliestBedtime(
  * Returns when the user is home with no commitment left. An event that lasts beyond `wakeAt` or
  * noon, such as a night bus or a trip, is one during which the user sleeps.
  */
-function findFreeAt({ now, noonAt, eveningCommitments }: PlannedDay, wakeAt: number): number {
+export function findFreeAt(
+  { now, noonAt, eveningCommitments }: PlannedDay,
+  wakeAt: number,
+): number {
   const returnTimes = eveningCommitments
     .map(getReturnAt)
     .filter((returnAt) => returnAt < Math.min(wakeAt, noonAt));

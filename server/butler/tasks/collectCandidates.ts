@@ -35,15 +35,19 @@ export function collectCandidates(day: PlannedDay): Candidates {
 function listDayTasks(day: PlannedDay): Task[] {
   const { forecast } = day;
   const eventTaskLists = listEventTasks(day);
-  const otherTaskLists = [
-    listAgendaTasks(day),
-    forecast ? [...listWeatherTasks(day, forecast), ...listTemperatureTasks(day, forecast)] : [],
-    listSleepTasks(day),
-  ];
+  const agendaTasks = listAgendaTasks(day);
+  const forecastTasks = forecast
+    ? [...listWeatherTasks(day, forecast), ...listTemperatureTasks(day, forecast)]
+    : [];
   const eventTasks = removeRedundantTasks(interleaveTasks(eventTaskLists.map(filterOptional)));
   return [
-    ...[...otherTaskLists, ...eventTaskLists].flat().filter((task) => task.isRequired),
-    ...interleaveTasks([eventTasks, ...otherTaskLists.map(filterOptional)]),
+    ...[...forecastTasks, ...eventTaskLists.flat()].filter((task) => task.isRequired),
+    ...interleaveTasks([
+      agendaTasks,
+      eventTasks,
+      filterOptional(forecastTasks),
+      listSleepTasks(day),
+    ]),
   ];
 }
 

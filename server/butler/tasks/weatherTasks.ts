@@ -104,15 +104,20 @@ function listStormTasks(day: PlannedDay): Task[] {
   ];
 }
 
-function listDisruptionTasks({ firstDeparture }: PlannedDay, reason: string): Task[] {
+function listDisruptionTasks(
+  { firstDeparture, leavesBeforeNoon }: PlannedDay,
+  reason: string,
+): Task[] {
   if (firstDeparture === null || firstDeparture.mode === 'walk') return [];
-  const isDriving = firstDeparture.mode === 'car';
+  const disruption = firstDeparture.mode === 'car' ? '通行止めや規制' : '運休や遅れ';
   return [
     {
       key: 'checkDisruption',
       phase: 'chores',
       durationMin: 5,
-      text: isDriving ? '通行止めや規制がないか確かめる' : '運休や遅れがないか確かめる',
+      text: leavesBeforeNoon
+        ? `${disruption}がないか確かめる`
+        : `午後の${disruption}の見込みを確かめる`,
       note: `${reason}早めにわかれば、別の行き方を選べます。`,
       isRequired: true,
       replaces: ['checkTransitStatus', 'checkRoadStatus'],

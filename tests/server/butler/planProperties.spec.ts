@@ -7,7 +7,7 @@ import { buildForecast, buildTestPlan, renderMarkdown } from './butlerFixtures';
 const MINUTE_MS = 60_000;
 const SAMPLING = { seed: 20_270_113, numRuns: 300 };
 const TITLES =
-  '通夜 結婚式 面接官 面接 入試 プレゼン 商談 入学式 遠足 参観 動物病院 お見舞い 歯医者 予防接種 健康診断 内科 ライブ ゴルフ 登山 ジム 研修 授業 区役所 美容院 飲み会 出社 引っ越し 会議 弁当 ゴミ 誕生日 締切 宅配 出張 海外旅行 フライト 新幹線 用事'.split(
+  '通夜 結婚式 面接官 面接 入試 プレゼン 商談 入学式 遠足 運動会 登園 絶食 参観 動物病院 お見舞い 歯医者 予防接種 健康診断 内科 ライブ ゴルフ 登山 ジム 研修 授業 区役所 美容院 飲み会 出社 引っ越し 会議 弁当 ゴミ 誕生日 締切 宅配 出張 海外旅行 フライト 新幹線 用事'.split(
     ' ',
   );
 

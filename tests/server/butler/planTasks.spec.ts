@@ -54,6 +54,27 @@ describe('tasks for events', () => {
     expect(keys.filter((key) => /breakfast|drink/i.test(key))).toEqual([]);
   });
 
+  it('suggests nothing to eat or drink when the title asks for fasting', () => {
+    const keys = listOfferedKeys({
+      events: [buildOuting('内科（朝ごはん抜き）', '10:00', '09:00')],
+      forecast: buildForecast({ maxTemperatureC: 33 }),
+    });
+
+    expect(keys.filter((key) => /breakfast|drink/i.test(key))).toEqual([]);
+  });
+
+  it('makes the lunch box that the title of an outing mentions', () => {
+    expect(listKeys(buildTestPlan({ events: [buildAllDayEvent('遠足（お弁当）')] }))).toContain(
+      'makeLunchBox',
+    );
+  });
+
+  it('checks the boarding pass before an overseas trip', () => {
+    expect(listKeys(buildTestPlan({ events: [buildAllDayEvent('台湾旅行')] }))).toContain(
+      'checkInOnline',
+    );
+  });
+
   it('suggests no business cards for an online client meeting', () => {
     expect(
       listOfferedKeys({ events: [buildEvent('商談', '10:00', { isOnline: true })] }),
@@ -122,6 +143,15 @@ describe('tasks for the weather', () => {
     const events = [buildOuting('会議', '10:00', '09:00')];
 
     expect(buildTestPlan({ events, forecast: buildForecast() })).toEqual(buildTestPlan({ events }));
+  });
+
+  it('checks the outlook for disruptions when the departure is in the afternoon', () => {
+    const plan = buildTestPlan({
+      events: [buildOuting('会食', '18:00', '17:00')],
+      forecast: buildForecast({ weatherCode: 'storm' }),
+    });
+
+    expect(getTask(plan, 'checkDisruption').text).toBe('午後の運休や遅れの見込みを確かめる');
   });
 
   it('suggests no parasol for an evening departure', () => {

@@ -43,7 +43,7 @@ describe('the morning', () => {
     expect(buildTestPlan(tightMorning).tasks[0].text).toBe('アラームを6:45に早める');
   });
 
-  it('gives up breakfast first', () => {
+  it('gives up breakfast before grooming', () => {
     const unfittedTasks = buildTestPlan(tightMorning).tasks.filter((task) => task.dueAt === null);
 
     expect(unfittedTasks.map((task) => task.text)).toEqual(['朝食をとる']);

@@ -1,6 +1,16 @@
 import type { EventTask } from './eventTask';
 import { PACK_INSURANCE_CARD } from './sharedTasks';
 
+const FOOD_AND_DRINK_KEYS = [
+  'eatBreakfast',
+  'prepareBreakfast',
+  'drinkWater',
+  'enjoyMorningDrink',
+  'drinkCaffeineFree',
+  'prepareColdDrink',
+  'packSnack',
+];
+
 export const HEALTH_TASKS = {
   hospital: [
     PACK_INSURANCE_CARD,
@@ -31,14 +41,7 @@ export const HEALTH_TASKS = {
       text: '検査の案内で食事の決まりを確かめる',
       note: '検査によっては、前の晩から飲食が制限されます。',
       isRequired: true,
-      replaces: [
-        'eatBreakfast',
-        'prepareBreakfast',
-        'drinkWater',
-        'enjoyMorningDrink',
-        'drinkCaffeineFree',
-        'packSnack',
-      ],
+      replaces: [...FOOD_AND_DRINK_KEYS, 'checkFastingRules'],
     },
     {
       key: 'packCheckupForms',
@@ -55,6 +58,17 @@ export const HEALTH_TASKS = {
       text: '脱ぎ着しやすい服を出しておく',
       note: '金具の少ない服だと、検査の着替えが楽です。',
       replaces: ['layOutClothes'],
+    },
+  ],
+  fasting: [
+    {
+      key: 'checkFastingRules',
+      phase: 'earlyEvening',
+      durationMin: 5,
+      text: '何時から飲食を控えるか確かめる',
+      note: '朝食は段取りに入れていません。お水やお薬は、受診先の案内に従ってください。',
+      isRequired: true,
+      replaces: FOOD_AND_DRINK_KEYS,
     },
   ],
   vaccination: [

@@ -1,6 +1,25 @@
 import type { EventTask } from './eventTask';
 import { FREE_CAMERA_STORAGE } from './sharedTasks';
 
+const SCHOOL_OUTING_TASKS: EventTask[] = [
+  {
+    key: 'packSchoolOuting',
+    phase: 'evening',
+    durationMin: 10,
+    text: 'おたよりを見ながら持ち物をそろえる',
+    note: '水筒や敷物には、名前があるかも見ておきましょう。',
+    isRequired: true,
+    replaces: ['packBag'],
+  },
+  {
+    key: 'checkSchoolNotice',
+    phase: 'chores',
+    durationMin: 5,
+    text: '園や学校からの連絡を確かめる',
+    note: 'お天気によっては、当日の朝に予定が変わります。',
+  },
+];
+
 export const SCHOOL_TASKS = {
   exam: [
     {
@@ -39,24 +58,23 @@ export const SCHOOL_TASKS = {
       appliesOnline: true,
     },
   ],
-  schoolOuting: [
+  schoolOuting: SCHOOL_OUTING_TASKS,
+  sportsDay: [...SCHOOL_OUTING_TASKS, FREE_CAMERA_STORAGE],
+  nursery: [
     {
-      key: 'packSchoolOuting',
+      key: 'packNurseryBag',
       phase: 'evening',
-      durationMin: 10,
-      text: 'おたよりを見ながら持ち物をそろえる',
-      note: '水筒や敷物のほか、お弁当が要るかも見ておきましょう。',
-      isRequired: true,
-      replaces: ['packBag'],
+      durationMin: 5,
+      text: '園に持っていく着替えやタオルをそろえる',
+      note: '朝は、お子さまの支度に手をかけられます。',
     },
     {
-      key: 'checkSchoolNotice',
-      phase: 'chores',
+      key: 'fillNurseryNotebook',
+      phase: 'spare',
       durationMin: 5,
-      text: '園や学校からの連絡を確かめる',
-      note: 'お天気によっては、当日の朝に予定が変わります。',
+      text: '園の連絡帳を書く',
+      note: '今朝のお子さまの様子を、先生に伝えられます。',
     },
-    FREE_CAMERA_STORAGE,
   ],
   schoolVisit: [
     {

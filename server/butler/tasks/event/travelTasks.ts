@@ -1,6 +1,15 @@
 import type { EventTask } from './eventTask';
 import { CHARGE_POWER_BANK, PACK_BUSINESS_CARDS } from './sharedTasks';
 
+const CHECK_BOARDING_PASS: EventTask = {
+  key: 'checkInOnline',
+  phase: 'evening',
+  durationMin: 5,
+  text: '搭乗券とターミナルを確かめる',
+  note: '出発の目安には、搭乗手続きや保安検査の時間を含んでいません。',
+  isRequired: true,
+};
+
 export const TRAVEL_TASKS = {
   businessTrip: [
     {
@@ -41,7 +50,7 @@ export const TRAVEL_TASKS = {
     },
     {
       key: 'checkHomeBeforeTrip',
-      phase: 'spare',
+      phase: 'door',
       durationMin: 5,
       text: '窓・火の元・エアコンを見て回る',
       note: '留守のあいだ、家のことを気にせずに過ごせます。',
@@ -53,10 +62,11 @@ export const TRAVEL_TASKS = {
       key: 'packPassport',
       phase: 'evening',
       durationMin: 5,
-      text: 'パスポートと航空券を手荷物に入れる',
+      text: 'パスポートを手荷物に入れる',
       note: '入国に必要な書類も、一緒にしておきましょう。',
       isRequired: true,
     },
+    CHECK_BOARDING_PASS,
     {
       key: 'confirmPassport',
       phase: 'door',
@@ -74,14 +84,7 @@ export const TRAVEL_TASKS = {
     },
   ],
   flight: [
-    {
-      key: 'checkInOnline',
-      phase: 'evening',
-      durationMin: 5,
-      text: '搭乗券とターミナルを確かめる',
-      note: '保安検査の締め切り時刻も見ておきましょう。',
-      isRequired: true,
-    },
+    CHECK_BOARDING_PASS,
     {
       key: 'checkFlightStatus',
       phase: 'chores',

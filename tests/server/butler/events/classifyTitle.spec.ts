@@ -9,7 +9,10 @@ describe('classifyTitle', () => {
     ['卒論発表', 'presentation'],
     ['A社訪問', 'clientVisit'],
     ['卒園式', 'ceremony'],
-    ['運動会（雨天延期）', 'schoolOuting'],
+    ['運動会（雨天延期）', 'sportsDay'],
+    ['秋の遠足', 'schoolOuting'],
+    ['保育園送り', 'nursery'],
+    ['21時から絶食', 'fasting'],
     ['授業参観', 'schoolVisit'],
     ['祖母お見舞い', 'sickVisit'],
     ['歯科検診', 'dentist'],
@@ -58,6 +61,7 @@ describe('classifyTitle', () => {
     ['面接官（中途）', 'interviewing'],
     ['ポチ 動物病院', 'vet'],
     ['病院 夜勤', 'shift'],
+    ['結婚式の二次会', 'dining'],
     ['1歳半健診', 'hospital'],
     ['結婚式の打ち合わせ', 'meeting'],
     ['第3会議室 営業会議', 'meeting'],
@@ -93,11 +97,13 @@ describe('classifyTitle', () => {
     '引っ越し見積もり',
     '健康診断の結果',
     '空港 見送り',
+    'ジム解約',
+    '面接 結果連絡',
   ])('treats %s as an errand about an event', (title) => {
     expect(classifyTitle(title)).toEqual([]);
   });
 
-  it.each(['【中止】運動会', 'ジム休み', 'お弁当なし', '夫 出張', '山田さん 大阪出張'])(
+  it.each(['【中止】運動会', 'ジム休み', '夜勤明け', 'お弁当なし', '夫 出張', '山田さん 大阪出張'])(
     'gives no kind to %s, which the user does not attend',
     (title) => {
       expect(classifyTitle(title)).toEqual([]);
