@@ -10,13 +10,16 @@ const OWNER_ONLY_MODE = 0o700;
 
 /** Opens or creates the database at `databasePath` and applies the pending migrations. */
 export function openDatabase(databasePath: string): Database {
+  let database: Database | undefined;
   try {
     mkdirSync(dirname(databasePath), { recursive: true, mode: OWNER_ONLY_MODE });
-    const database = new Sqlite(databasePath);
+    database = new Sqlite(databasePath);
+    // Runs first, because setting the journal mode would write to the file of a newer release.
+    database.transaction(applyMigrations).immediate(database);
     configureConnection(database);
-    database.transaction(() => applyMigrations(database)).immediate();
     return database;
   } catch (cause) {
+    database?.close();
     const message = `DATABASE_PATH "${databasePath}" cannot be opened: ${getErrorMessage(cause)}`;
     throw new Error(message, { cause });
   }
@@ -33,7 +36,9 @@ function configureConnection(database: Database): void {
 
 /** `user_version` holds the number of applied migration files. */
 function applyMigrations(database: Database): void {
-  const fileNames = readdirSync(MIGRATION_DIRECTORY).sort();
+  const fileNames = readdirSync(MIGRATION_DIRECTORY)
+    .filter((fileName) => fileName.endsWith('.sql'))
+    .sort();
   const storedVersion = Number(database.pragma('user_version', { simple: true }));
   if (storedVersion > fileNames.length) {
     throw new Error(
