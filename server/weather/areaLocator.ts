@@ -42,7 +42,9 @@ function assignWithinPrefecture(
 ): AreaPoint[] {
   const townIndex = new PointIndex(
     areas.flatMap((area) =>
-      area.towns.map((town) => ({ ...findTown(municipalities, town), area })),
+      area.towns
+        .flatMap((town) => findTownWithWards(municipalities, town))
+        .map(({ lat, lon }) => ({ lat, lon, area })),
     ),
   );
   return municipalities.map(({ lat, lon }) => {
@@ -51,9 +53,13 @@ function assignWithinPrefecture(
   });
 }
 
-/** `town` omits the county (郡) that the municipality table includes. */
-function findTown(municipalities: Municipality[], town: string): Municipality {
-  const match = municipalities.find(({ name }) => name === town || name.endsWith(`郡${town}`));
-  if (!match) throw new Error(`The forecast area table lists the unknown town "${town}"`);
-  return match;
+/** `town` omits the county (郡). In the table, the name of a ward starts with that of its city. */
+function findTownWithWards(municipalities: Municipality[], town: string): Municipality[] {
+  const matches = municipalities.filter(
+    ({ name }) => name.startsWith(town) || name.endsWith(`郡${town}`),
+  );
+  if (matches.length === 0) {
+    throw new Error(`The forecast area table lists the unknown town "${town}"`);
+  }
+  return matches;
 }
