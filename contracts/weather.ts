@@ -4,7 +4,15 @@ import { coordinateQuerySchema, dateTimeSchema } from './common';
 export const weatherCodeSchema = z.enum(['clear', 'cloud', 'rain', 'snow', 'storm']);
 export type WeatherCode = z.infer<typeof weatherCodeSchema>;
 
-export const weatherQuerySchema = coordinateQuerySchema.extend({ at: dateTimeSchema.optional() });
+/** A query string decodes the unescaped plus sign of an offset such as +09:00 to a space. */
+const queryDateTimeSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', '+'))
+  .pipe(dateTimeSchema);
+
+export const weatherQuerySchema = coordinateQuerySchema.extend({
+  at: queryDateTimeSchema.optional(),
+});
 
 export const forecastSchema = z.object({
   weatherCode: weatherCodeSchema,

@@ -63,13 +63,15 @@ const reportSchema = z.object({
 export type XmlReport = z.infer<typeof reportSchema>;
 
 export function parseReport(bytes: Uint8Array): XmlReport {
-  const xml = new TextDecoder('utf-8', { fatal: true }).decode(bytes).trim();
+  const xml = new TextDecoder('utf-8', { fatal: true }).decode(bytes).normalize().trim();
   validateSyntax(xml);
   const parser = new XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: '',
     textNodeName: 'text',
     removeNSPrefix: true,
+    // Decodes numeric character references, which XML tools write for Japanese text.
+    htmlEntities: true,
     // Area codes have leading zeros.
     parseTagValue: false,
   });

@@ -2,9 +2,9 @@ import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildBulletinXml } from '@dev/server/bulletinBuilder';
 import { runImportCommand, type FileImporter } from '@scripts/runImportCommand';
 import { openDatabase, type Database } from '@server/database/openDatabase';
-import { buildBulletinXml } from '@tests/support/bulletinBuilder';
 import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';
 
 const directory = createTemporaryDirectory();

@@ -1,7 +1,7 @@
+import { buildBulletinXml, type BulletinOptions } from '@dev/server/bulletinBuilder';
 import { openDatabase, type Database } from '@server/database/openDatabase';
 import { readForecast } from '@server/weather/forecastStore';
 import { importForecast } from '@server/weather/importForecast';
-import { buildBulletinXml, type BulletinOptions } from '@tests/support/bulletinBuilder';
 
 const NOW = Date.parse('2027-01-12T04:40:00+09:00');
 const NOON_BULLETIN = {
@@ -73,11 +73,30 @@ describe('values', () => {
     expect(readPeriod('23:59').weatherCode).toBe('rain');
     expect(readPeriod('00:00', { date: '2027-01-13' }).weatherCode).toBe('storm');
   });
+});
 
-  it('reads a file saved by a Windows editor', () => {
-    importXml(`\uFEFF${buildBulletinXml().replaceAll('\n', '\r\n')}`);
+describe('a file that was saved again', () => {
+  const xml = buildBulletinXml({ areas: [{ weather: ['みぞれ'] }] });
+  const encodeCharacter = (character: string) => `&#${character.codePointAt(0)};`;
 
-    expect(readPeriod('06:00').weatherCode).toBe('clear');
+  it.each([
+    ['a byte order mark', `\uFEFF${xml}`],
+    ['CRLF line endings', xml.replaceAll('\n', '\r\n')],
+    ['surrounding blank lines', `\n${xml}\n\n`],
+    ['indented values', xml.replace(/>([^<\s]+)</g, '>\n  $1\n<')],
+    ['no XML declaration', xml.slice(xml.indexOf('<Report'))],
+    ['numeric character references', xml.replace(/\P{ASCII}/gu, encodeCharacter)],
+    ['decomposed kana', xml.normalize('NFD')],
+  ])('is read with %s', (_description, content) => {
+    importXml(content);
+
+    expect(readPeriod('06:00').weatherCode).toBe('snow');
+  });
+
+  it('is rejected with the expected encoding when it is UTF-16', () => {
+    const bytes = Buffer.from(`\uFEFF${xml}`, 'utf16le');
+
+    expect(() => importForecast(database, bytes, NOW)).toThrow('not valid for encoding utf-8');
   });
 });
 

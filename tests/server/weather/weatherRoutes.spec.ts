@@ -1,5 +1,5 @@
+import { buildBulletinXml, type BulletinOptions } from '@dev/server/bulletinBuilder';
 import { importForecast } from '@server/weather/importForecast';
-import { buildBulletinXml, type BulletinOptions } from '@tests/support/bulletinBuilder';
 import { startTestServer, type TestServer } from '@tests/support/testServer';
 
 const NOW = Date.parse('2027-01-12T07:00:00+09:00');
@@ -48,6 +48,12 @@ describe('GET /weather', () => {
     ['2027-01-12T06:00:00Z', 'snow'],
   ])('returns the period that contains %s', async (at, expectedCode) => {
     expect((await getWeather({ at })).body.weatherCode).toBe(expectedCode);
+  });
+
+  it('accepts an offset whose plus sign is not percent-encoded', async () => {
+    const path = '/weather?lat=35.658&lon=139.702&at=2027-01-12T12:00:00+09:00';
+
+    expect((await server.sendRequest('GET', path, { token })).body.weatherCode).toBe('rain');
   });
 
   it('reflects an import at once', async () => {

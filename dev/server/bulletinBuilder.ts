@@ -15,6 +15,7 @@ const DEFAULT_AREA = {
   minTemperatures: ['2'],
   maxTemperatures: ['11'],
 };
+type BulletinArea = typeof DEFAULT_AREA;
 
 const DEFAULT_BULLETIN = {
   title: '東京都府県天気予報',
@@ -23,24 +24,24 @@ const DEFAULT_BULLETIN = {
   sentTime: '2027-01-11T19:35:00Z',
   issueTime: '2027-01-12T05:00:00+09:00',
   startTime: '2027-01-12T06:00:00+09:00',
-  areas: [{}] as Partial<typeof DEFAULT_AREA>[],
+  areas: [{}] as Partial<BulletinArea>[],
 };
 export type BulletinOptions = Partial<typeof DEFAULT_BULLETIN>;
 
 const TIME_DEFINE_COUNT = 16;
 
-function renderValues(tagName: string, values: string[]) {
+function renderValues(tagName: string, values: string[]): string {
   return values
     .map((value, index) => `<${tagName} refID="${index + 1}">${value}</${tagName}>`)
     .join('');
 }
 
-function renderProperty(type: string, valueName: string, values: string[]) {
+function renderProperty(type: string, valueName: string, values: string[]): string {
   const part = `<${valueName}Part>${renderValues(`jmx_eb:${valueName}`, values)}</${valueName}Part>`;
   return values.length > 0 ? `<Property><Type>${type}</Type>${part}</Property>` : '';
 }
 
-function renderSentenceProperty(sentences: string[]) {
+function renderSentenceProperty(sentences: string[]): string {
   const elements = sentences.map((sentence) => `<Sentence>${sentence}</Sentence>`);
   const parts = renderValues('WeatherForecastPart', elements);
   return `<Property><Type>天気</Type><DetailForecast>${parts}</DetailForecast></Property>`;
@@ -50,7 +51,11 @@ export function buildBulletinXml(options: BulletinOptions = {}): string {
   const bulletin = { ...DEFAULT_BULLETIN, ...options };
   const areas = bulletin.areas.map((area) => ({ ...DEFAULT_AREA, ...area }));
 
-  function renderSeries(locationTag: 'Area' | 'Station', stepHours: number, renderProperties) {
+  function renderSeries(
+    locationTag: 'Area' | 'Station',
+    stepHours: number,
+    renderProperties: (area: BulletinArea) => string,
+  ): string {
     const timeDefines = Array.from({ length: TIME_DEFINE_COUNT }, (_, index) => {
       const time = new Date(
         Date.parse(bulletin.startTime) + index * stepHours * millisecondsInHour,
