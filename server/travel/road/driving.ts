@@ -33,9 +33,11 @@ const PEAK_WEIGHT_BY_HOUR: Record<DayType, Curve> = {
 };
 /** The approach road, toll gate and ramp at each end of an expressway. */
 const RAMP_MIN = 4;
-/** A toll is worth paying if it saves this many minutes. */
-const TOLL_PENALTY_MIN = { longTrip: 10, cityTrip: 60 };
-const MIN_LONG_TRIP_KM = 15;
+/** The minutes that a toll road must save, by the straight-line length of the trip. */
+const TOLL_PENALTY_MIN_BY_KM: Curve = [
+  [10, 60],
+  [15, 10],
+];
 
 export function findDrivingRoute(
   network: RoadNetwork,
@@ -43,8 +45,10 @@ export function findDrivingRoute(
   destination: Coordinate,
   arrival: ServiceTime,
 ): RoadSegment[] | undefined {
-  const isLongTrip = calculateDistanceKm(origin, destination) >= MIN_LONG_TRIP_KM;
-  const tollPenaltyMin = isLongTrip ? TOLL_PENALTY_MIN.longTrip : TOLL_PENALTY_MIN.cityTrip;
+  const tollPenaltyMin = interpolateCurve(
+    TOLL_PENALTY_MIN_BY_KM,
+    calculateDistanceKm(origin, destination),
+  );
   const peakWeights = PEAK_WEIGHT_BY_HOUR[arrival.dayType];
   return findRoadRoute(network, origin, destination, {
     getMinutes(from, to, distanceKm, remainingMin) {
