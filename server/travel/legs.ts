@@ -4,7 +4,10 @@ export function sumMinutes(parts: { minutes: number }[]): number {
   return parts.reduce((total, part) => total + part.minutes, 0);
 }
 
-/** Rounds the running total, so that rounding errors do not accumulate over the legs. */
+/**
+ * Rounds the running total, so that rounding errors do not accumulate over the legs.
+ * A leg of 0 minutes is dropped, unless it is a ride or the only leg.
+ */
 export function roundLegs(legs: TravelLeg[]): TravelLeg[] {
   let elapsedMin = 0;
   return legs
@@ -13,5 +16,5 @@ export function roundLegs(legs: TravelLeg[]): TravelLeg[] {
       elapsedMin += leg.minutes;
       return { ...leg, minutes: Math.round(elapsedMin) - startMin };
     })
-    .filter((leg) => leg.minutes > 0 || leg.kind !== 'wait');
+    .filter((leg) => leg.minutes > 0 || leg.kind === 'ride' || legs.length === 1);
 }

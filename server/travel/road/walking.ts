@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import type { TravelLeg } from '@contracts/travel';
 import { sumMinutes } from '@server/travel/legs';
 import type { Trip } from '@server/travel/trip';
@@ -6,6 +7,7 @@ import { findRoadRoute, type RoadProfile } from './roadSearch';
 
 /** 80 m a minute, the pace behind 徒歩○分 in Japanese property listings. */
 export const WALK_MIN_PER_KM = 12.5;
+const MAX_WALKING_TRIP_MIN = minutesInDay;
 
 const WALKING_PROFILE: RoadProfile = {
   getMinutes: (_from, _to, distanceKm) => distanceKm * WALK_MIN_PER_KM,
@@ -14,5 +16,6 @@ const WALKING_PROFILE: RoadProfile = {
 
 export function planWalk(network: RoadNetwork, trip: Trip): TravelLeg[] | undefined {
   const segments = findRoadRoute(network, trip.origin, trip.destination, WALKING_PROFILE);
-  return segments && [{ kind: 'walk', label: '目的地まで徒歩', minutes: sumMinutes(segments) }];
+  if (!segments || sumMinutes(segments) > MAX_WALKING_TRIP_MIN) return undefined;
+  return [{ kind: 'walk', label: '目的地まで徒歩', minutes: sumMinutes(segments) }];
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Database } from '@server/database/openDatabase';
 import { loadLines } from '@server/rail/lines';
+import { readConnections } from '@server/travel/transit/connections';
 import { trafficReportSchema, type TrafficReport } from './trafficReport';
 import { createTrafficStore } from './trafficStore';
 
@@ -8,7 +9,7 @@ const MAX_REPORTED_ISSUE_COUNT = 5;
 
 /** Replaces the stored report of the same `source` and returns a one-line summary. */
 export function importTraffic(database: Database, bytes: Uint8Array): string {
-  const report = parseReport(new TextDecoder().decode(bytes));
+  const report = parseReport(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   validateLineNames(report);
   createTrafficStore(database).saveReport(report);
   return `source "${report.source}", congestion entries: ${report.congestion.length}, line delays: ${report.lineDelays.length}`;
@@ -23,7 +24,7 @@ function parseReport(text: string): TrafficReport {
 }
 
 function validateLineNames({ lineDelays }: TrafficReport): void {
-  const knownNames = loadLines().map((line) => line.name);
+  const knownNames = [...loadLines(), ...readConnections()].map((line) => line.name);
   for (const [index, { lineName }] of lineDelays.entries()) {
     if (lineName === undefined || knownNames.includes(lineName)) continue;
     const similarNames = knownNames.filter((name) => name.includes(lineName));

@@ -4,10 +4,9 @@ import type { ServiceTime } from '@server/travel/japanTime';
 import { SearchFrontier, type SearchLabel } from '@server/travel/SearchFrontier';
 import { getOperatingHours, getServiceLevel, UNLIMITED_HOURS } from './serviceLevels';
 import type { Access } from './stationAccess';
-import type { Hop, Platform, RailNetwork, Service } from './types';
+import { FARES, type Fare, type Hop, type Platform, type RailNetwork, type Service } from './types';
+import { calculateSlackMin, calculateWaitMin, deductSharedSlack } from './waiting';
 
-/** The mean wait, as a share of the headway. */
-const WAIT_SHARE = 0.5;
 /** Penalties steer the choice of route and are not part of the travel time. */
 const TRANSFER_PENALTY_MIN = 1;
 const SURCHARGE_PENALTY_MIN = 30;
@@ -28,6 +27,8 @@ interface Alighting {
   cost: number;
   /** Minutes from this moment to the arrival time. */
   remainingMin: number;
+  /** The slack in the waits of the later rides. */
+  slackMin: number;
   next: { transferMin: number; ride: Ride } | { access: Access };
 }
 
@@ -35,12 +36,15 @@ interface Alighting {
 export interface Ride extends SearchLabel {
   firstHop: Hop;
   lastHop: Hop;
-  hasSurcharge: boolean;
+  fare: Fare;
+  trainType: string;
   headwayMin: number;
   waitMin: number;
   /** Includes `delayMin`. */
   rideMin: number;
   delayMin: number;
+  /** Time to spare after the ride, because it is the last of the day. */
+  earlyArrivalMin: number;
   alighting: Alighting;
 }
 
@@ -57,12 +61,16 @@ export interface RailJourney {
 export class RailSearch {
   private readonly query: RailQuery;
   private readonly frontier: SearchFrontier<Ride>;
-  private readonly alightingCosts: Float64Array;
+  /** The lowest known cost of leaving a train at each platform, penalty included. */
+  private readonly alightingCosts: Record<Fare, Float64Array>;
 
   constructor({ platforms }: RailNetwork, query: RailQuery) {
     this.query = query;
     this.frontier = new SearchFrontier(platforms.length);
-    this.alightingCosts = new Float64Array(platforms.length).fill(Infinity);
+    this.alightingCosts = {
+      ordinary: new Float64Array(platforms.length).fill(Infinity),
+      surcharge: new Float64Array(platforms.length).fill(Infinity),
+    };
   }
 
   findJourney(): RailJourney | undefined {
@@ -71,6 +79,7 @@ export class RailSearch {
       this.addAlighting(platform, {
         cost: access.cost,
         remainingMin: access.minutes,
+        slackMin: 0,
         next: { access },
       });
     }
@@ -87,27 +96,33 @@ export class RailSearch {
   }
 
   private addTransfers(ride: Ride): void {
+    const { waitMin, rideMin, earlyArrivalMin, alighting } = ride;
+    const remainingMin = waitMin + rideMin + earlyArrivalMin + alighting.remainingMin;
     for (const { platform, minutes } of ride.firstHop.from.transfers) {
       this.addAlighting(platform, {
         cost: ride.cost + minutes + TRANSFER_PENALTY_MIN,
-        remainingMin: minutes + ride.waitMin + ride.rideMin + ride.alighting.remainingMin,
+        remainingMin: minutes + remainingMin,
+        slackMin: calculateSlackMin(waitMin) + alighting.slackMin,
         next: { transferMin: minutes, ride },
       });
     }
   }
 
   private addAlighting(platform: Platform, alighting: Alighting): void {
-    if (alighting.cost >= this.alightingCosts[platform.index]) return;
-    this.alightingCosts[platform.index] = alighting.cost;
-    for (const { service, hopIndex } of platform.arrivals) {
-      this.addRides(service, hopIndex, alighting);
+    for (const fare of FARES) {
+      const cost = calculateAlightingCost(fare, alighting);
+      if (cost >= this.alightingCosts[fare][platform.index]) continue;
+      this.alightingCosts[fare][platform.index] = cost;
+      for (const { service, hopIndex } of platform.arrivals) {
+        if (service.fare === fare) this.addRides(service, hopIndex, alighting);
+      }
     }
   }
 
   /** Adds the ride from each earlier stop of `service` to the end of the hop at `lastHopIndex`. */
   private addRides(service: Service, lastHopIndex: number, alighting: Alighting): void {
     const { arrival, ignoresOperatingHours, getDelayMin } = this.query;
-    const { hops, hasSurcharge } = service;
+    const { hops, fare } = service;
     const hours = ignoresOperatingHours
       ? UNLIMITED_HOURS
       : getOperatingHours(service, lastHopIndex);
@@ -116,16 +131,18 @@ export class RailSearch {
     if (earlyArrivalMin > MAX_EARLY_ARRIVAL_MIN) return;
     const availableMin = dueMinute - hours.firstDepartureMinute;
     const { peakWeight, frequencyFactor } = getServiceLevel(arrival.dayType, dueMinute);
-    const baseCost = alighting.cost + getSurchargePenaltyMin(service, alighting);
+    const alightingCost = calculateAlightingCost(fare, alighting);
     const lastHop = hops[lastHopIndex];
+    const isShinkansen = lastHop.to.lineName.endsWith('新幹線');
 
     let runMin = 0;
     let delayMin = 0;
     let headwayMin = 0;
+    let trainType = '';
     for (let index = lastHopIndex; index >= 0; index--) {
       const hop = hops[index];
       // Every longer ride passes a platform at which it is cheaper to leave the train.
-      if (this.alightingCosts[hop.to.index] < alighting.cost + runMin) return;
+      if (this.alightingCosts[fare][hop.to.index] < alightingCost + runMin) return;
       if (getDelayMin)
         delayMin = Math.max(delayMin, getDelayMin(hop.to, alighting.remainingMin + runMin));
       runMin += interpolateValue(hop.minutes, hop.peakMinutes, peakWeight);
@@ -133,8 +150,12 @@ export class RailSearch {
       const trainsPerHour = interpolateValue(hop.trainsPerHour, hop.peakTrainsPerHour, peakWeight);
       if (trainsPerHour === 0 || rideMin > availableMin) return;
       headwayMin = Math.max(headwayMin, minutesInHour / (trainsPerHour * frequencyFactor));
-      const waitMin = Math.min(earlyArrivalMin + headwayMin * WAIT_SHARE, availableMin - rideMin);
-      const cost = baseCost + rideMin + waitMin;
+      trainType = hop.trainType || trainType;
+      const waitMin = Math.min(
+        deductSharedSlack(calculateWaitMin(headwayMin, isShinkansen), alighting.slackMin),
+        availableMin - rideMin,
+      );
+      const cost = alightingCost + waitMin + rideMin + earlyArrivalMin;
       const nodeIndex = hop.from.index;
       if (!this.frontier.isImprovement(nodeIndex, cost)) continue;
       this.frontier.pushLabel({
@@ -142,11 +163,13 @@ export class RailSearch {
         cost,
         firstHop: hop,
         lastHop,
-        hasSurcharge,
+        fare,
+        trainType,
         headwayMin,
         waitMin,
         rideMin,
         delayMin,
+        earlyArrivalMin,
         alighting,
       });
     }
@@ -154,7 +177,7 @@ export class RailSearch {
 }
 
 /** Consecutive surcharge trains count as one ticket. */
-function getSurchargePenaltyMin(service: Service, { next }: Alighting): number {
-  const isAlreadyPaid = 'ride' in next && next.ride.hasSurcharge;
-  return service.hasSurcharge && !isAlreadyPaid ? SURCHARGE_PENALTY_MIN : 0;
+function calculateAlightingCost(fare: Fare, { cost, next }: Alighting): number {
+  const isAlreadyPaid = 'ride' in next && next.ride.fare === 'surcharge';
+  return fare === 'surcharge' && !isAlreadyPaid ? cost + SURCHARGE_PENALTY_MIN : cost;
 }

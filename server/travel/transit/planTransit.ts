@@ -1,20 +1,21 @@
 import type { TravelLeg } from '@contracts/travel';
 import { calculateDistanceKm } from '@server/geo/distance';
 import { HttpError } from '@server/http/HttpError';
-import { getServiceTime } from '@server/travel/japanTime';
+import { getServiceTime, type ServiceTime } from '@server/travel/japanTime';
 import { sumMinutes } from '@server/travel/legs';
 import { planWalk } from '@server/travel/road/walking';
 import type { TravelNetworks } from '@server/travel/travelNetworks';
 import type { Trip } from '@server/travel/trip';
 import { buildAccessLeg, buildJourneyLegs } from './journeyLegs';
 import { RailSearch, type RailQuery } from './RailSearch';
-import { findBusAccess, findStationAccess, MAX_WALK_MIN } from './stationAccess';
+import { LOCAL_BUS_HOURS } from './serviceLevels';
+import { findBusAccess, findStationAccess, MAX_WALK_MIN, type Access } from './stationAccess';
 
 const MAX_WALK_ALTERNATIVE_KM = 3;
 
 /**
  * Returns the legs by rail, or by bus or on foot where that is better, or undefined without a route.
- * Throws `no_service` if the route needs a train that does not run at that hour.
+ * Throws `no_service` if the route needs a train or bus that does not run at that hour.
  */
 export function planTransit(
   networks: TravelNetworks,
@@ -27,8 +28,9 @@ export function planTransit(
   const end = findStationAccess(networks, destination, arrival);
   const query = { originAccess: start.byPlatform, destinationAccess: end.byPlatform, arrival };
   const journey = new RailSearch(networks.rail, { ...query, getDelayMin }).findJourney();
-  const needsBus = start.needsBus || end.needsBus;
-  const bus = needsBus ? findBusAccess(networks.road, origin, destination, arrival) : undefined;
+  const isInBusRange =
+    calculateDistanceKm(origin, destination) < Math.max(start.busRadiusKm, end.busRadiusKm);
+  const bus = isInBusRange ? findBusAccess(networks.road, origin, destination, arrival) : undefined;
   const busCost = bus?.cost ?? Infinity;
 
   if (journey && journey.cost < busCost) {
@@ -38,10 +40,16 @@ export function planTransit(
   const walkLegs = planWalkWithin(networks, trip, MAX_WALK_MIN);
   if (walkLegs) return walkLegs;
   const anyHourSearch = new RailSearch(networks.rail, { ...query, ignoresOperatingHours: true });
-  if ((anyHourSearch.findJourney()?.cost ?? Infinity) < busCost) {
-    throw new HttpError('no_service', 'No train reaches destination by arrivalTime');
+  const needsTrain = (anyHourSearch.findJourney()?.cost ?? Infinity) < busCost;
+  if (needsTrain || (bus && !isWithinBusHours(bus, arrival))) {
+    throw new HttpError('no_service', 'No train or bus reaches destination by arrivalTime');
   }
   return bus && [buildAccessLeg('目的地まで', bus)];
+}
+
+function isWithinBusHours(bus: Access, { minute }: ServiceTime): boolean {
+  const { firstDepartureMinute, lastArrivalMinute } = LOCAL_BUS_HOURS;
+  return minute - bus.minutes >= firstDepartureMinute && minute <= lastArrivalMinute;
 }
 
 function planWalkWithin(

@@ -35,6 +35,7 @@ export interface OperatingHours {
 const URBAN_HOURS = defineOperatingHours(5, 24.5);
 const RURAL_HOURS = defineOperatingHours(5.5, 23);
 const SURCHARGE_HOURS = defineOperatingHours(6, 23.75);
+export const LOCAL_BUS_HOURS = defineOperatingHours(5.5, 23.5);
 export const UNLIMITED_HOURS = defineOperatingHours(-Infinity, Infinity);
 const MIN_URBAN_TRAINS_PER_HOUR = 2;
 
@@ -53,11 +54,11 @@ export function getServiceLevel(dayType: DayType, minute: number): ServiceLevel 
   };
 }
 
-export function isFrequent(hop: Hop): boolean {
-  return hop.trainsPerHour >= MIN_URBAN_TRAINS_PER_HOUR;
+export function hasFrequentTrains(hop: Hop): boolean {
+  return hop.to.isRail && hop.trainsPerHour >= MIN_URBAN_TRAINS_PER_HOUR;
 }
 
 export function getOperatingHours(service: Service, hopIndex: number): OperatingHours {
-  if (service.hasSurcharge) return SURCHARGE_HOURS;
-  return isFrequent(service.hops[hopIndex]) ? URBAN_HOURS : RURAL_HOURS;
+  if (service.fare === 'surcharge') return SURCHARGE_HOURS;
+  return hasFrequentTrains(service.hops[hopIndex]) ? URBAN_HOURS : RURAL_HOURS;
 }

@@ -6,7 +6,7 @@ import { calculateDistanceKm } from '@server/geo/distance';
 import { interpolateValue } from '@server/geo/interpolation';
 import { getLine, selectStops, type Line } from '@server/rail/lines';
 import { readCsvTable } from '@server/travel/readCsvTable';
-import type { Hop, Platform, Service } from './types';
+import type { Fare, Hop, Platform, Service } from './types';
 
 const SERVICE_DIRECTORY = join(__dirname, '../../data/rail/services');
 const SURCHARGE_FILE_NAME = 'surcharge.csv';
@@ -34,7 +34,15 @@ const sectionSchema = headwaysSchema.extend({
   peakForwardMin: optionalMinutesSchema,
   peakBackwardMin: optionalMinutesSchema,
 });
-type Section = z.infer<typeof sectionSchema>;
+
+export interface SectionTimes {
+  type?: string;
+  minutes: number;
+  peakHeadwayMin?: number;
+  headwayMin?: number;
+  peakForwardMin?: number;
+  peakBackwardMin?: number;
+}
 
 export interface NamedService extends Service {
   /** `line` or `line/type`; the branches of a line share it. */
@@ -54,32 +62,33 @@ export function readServices(lines: Line<Platform>[]): NamedService[] {
 }
 
 function readServiceFile(fileName: string, lines: Line<Platform>[]): NamedService[] {
-  const hasSurcharge = fileName === SURCHARGE_FILE_NAME;
+  const fare = fileName === SURCHARGE_FILE_NAME ? 'surcharge' : 'ordinary';
   const services: NamedService[] = [];
   for (const section of readCsvTable(join(SERVICE_DIRECTORY, fileName), sectionSchema)) {
     const name = section.type ? `${section.line[0]}/${section.type}` : section.line[0];
     const stops = section.line.flatMap((lineName) => getLine(lines, lineName).stops);
-    const hops = buildHops(section, selectStops({ name, stops }, section.stops), hasSurcharge);
+    const hops = buildHops(section, selectStops({ name, stops }, section.stops), fare);
     const previous = services.at(-1);
     const isContinuation = previous?.name === name && previous.hops.at(-1)?.to === hops[0].from;
     if (isContinuation) previous.hops.push(...hops);
-    else services.push({ name, hops, hasSurcharge });
+    else services.push({ name, hops, fare });
   }
   return services;
 }
 
-function buildHops(section: Section, platforms: Platform[], hasSurcharge: boolean): Hop[] {
+/** Divides the times of `section` among the hops between consecutive `platforms`. */
+export function buildHops(section: SectionTimes, platforms: Platform[], fare: Fare): Hop[] {
   const distancesKm = platforms
     .slice(1)
     .map((to, index) => calculateDistanceKm(platforms[index], to));
   const totalKm = distancesKm.reduce((total, distanceKm) => total + distanceKm);
-  const defaultPeakMin = section.minutes * (hasSurcharge ? 1 : DEFAULT_PEAK_SLOWDOWN);
+  const defaultPeakMin = section.minutes * (fare === 'surcharge' ? 1 : DEFAULT_PEAK_SLOWDOWN);
   return distancesKm.map((distanceKm, index) => {
     const share = interpolateValue(distanceKm / totalKm, 1 / distancesKm.length, STOP_TIME_SHARE);
     return {
       from: platforms[index],
       to: platforms[index + 1],
-      trainType: section.type,
+      trainType: section.type ?? '',
       minutes: share * section.minutes,
       peakMinutes: share * (section.peakForwardMin ?? defaultPeakMin),
       reversePeakMinutes: share * (section.peakBackwardMin ?? defaultPeakMin),

@@ -6,14 +6,17 @@ import { findDrivingRoute } from '@server/travel/road/driving';
 import { DETOUR_FACTOR, type RoadNetwork } from '@server/travel/road/roadNetwork';
 import { WALK_MIN_PER_KM } from '@server/travel/road/walking';
 import type { TravelNetworks } from '@server/travel/travelNetworks';
-import { isFrequent } from './serviceLevels';
-import type { Platform } from './types';
+import { hasFrequentTrains } from './serviceLevels';
+import type { Platform, RailNetwork } from './types';
 
 export const MAX_WALK_MIN = 25;
 const WALK_MIN_PER_STRAIGHT_KM = WALK_MIN_PER_KM * DETOUR_FACTOR;
 /** Between the entrance of a station and its platform. */
 const STATION_ENTRY_MIN = 2;
-const BUS_RADIUS_KM = 100;
+/** Within this walk of a station with good service, no bus is considered. */
+const MAX_SHORT_WALK_MIN = 18;
+/** By whether any station is within walking distance. */
+const BUS_RADIUS_KM = { withStation: 10, withoutStation: 100 };
 const MAX_BUS_DRIVING_MIN = 180;
 /** Platforms to try by bus: this many of the nearest, and as many with frequent trains. */
 const BUS_PLATFORM_COUNT = 3;
@@ -36,7 +39,8 @@ function createAccess(mode: Access['mode'], minutes: number): Access {
 
 function hasGoodService(platform: Platform): boolean {
   return platform.arrivals.some(
-    ({ service, hopIndex }) => service.hasSurcharge || isFrequent(service.hops[hopIndex]),
+    ({ service, hopIndex }) =>
+      service.fare === 'surcharge' || hasFrequentTrains(service.hops[hopIndex]),
   );
 }
 
@@ -46,7 +50,6 @@ export function findBusAccess(
   destination: Coordinate,
   arrival: ServiceTime,
 ): Access | undefined {
-  if (calculateDistanceKm(origin, destination) > BUS_RADIUS_KM) return undefined;
   const segments = findDrivingRoute(road, origin, destination, arrival);
   if (!segments || sumMinutes(segments) > MAX_BUS_DRIVING_MIN) return undefined;
   return createAccess('bus', BUS_WAIT_MIN + sumMinutes(segments) * BUS_TO_CAR_TIME_RATIO);
@@ -54,39 +57,65 @@ export function findBusAccess(
 
 export interface StationAccess {
   byPlatform: Map<Platform, Access>;
-  /** No station with frequent or express trains is within walking distance. */
-  needsBus: boolean;
+  /** How far a traveller would go by bus from or to this place. */
+  busRadiusKm: number;
 }
 
-/** Finds the platforms at which a journey from or to `place` can join the railway. */
+/** Finds the platforms at which a journey from or to `place` can join the network. */
 export function findStationAccess(
   { rail, road }: TravelNetworks,
   place: Coordinate,
   arrival: ServiceTime,
 ): StationAccess {
-  const byPlatform = new Map<Platform, Access>();
-  const walkablePlatforms = rail.platformIndex
-    .findNearest(place, { radiusKm: MAX_WALK_MIN / WALK_MIN_PER_STRAIGHT_KM })
-    .filter((platform) => road.landMap.isOverLand(place, platform));
-  for (const platform of walkablePlatforms) {
-    const walkMin = calculateDistanceKm(place, platform) * WALK_MIN_PER_STRAIGHT_KM;
-    byPlatform.set(platform, createAccess('walk', walkMin + STATION_ENTRY_MIN));
-  }
-  if (walkablePlatforms.some(hasGoodService)) return { byPlatform, needsBus: false };
-
-  const limits = { maxCount: BUS_PLATFORM_COUNT, radiusKm: BUS_RADIUS_KM };
-  const busPlatforms = [
-    ...rail.platformIndex.findNearest(place, limits),
-    ...rail.platformIndex.findNearest(place, { ...limits, filter: hasGoodService }),
-  ];
-  for (const busPlatform of busPlatforms) {
-    if (byPlatform.has(busPlatform)) continue;
+  const byPlatform = findWalkingAccess({ rail, road }, place);
+  const busRadiusKm = getBusRadiusKm(byPlatform);
+  for (const busPlatform of findBusPlatforms(rail, place, busRadiusKm)) {
     const bus = findBusAccess(road, place, busPlatform, arrival);
     if (!bus) continue;
     const access = createAccess('bus', bus.minutes + STATION_ENTRY_MIN);
     for (const { platform } of busPlatform.transfers) {
-      if (!byPlatform.has(platform)) byPlatform.set(platform, access);
+      if (access.cost < (byPlatform.get(platform)?.cost ?? Infinity))
+        byPlatform.set(platform, access);
     }
   }
-  return { byPlatform, needsBus: true };
+  return { byPlatform, busRadiusKm };
+}
+
+function findWalkingAccess(
+  { rail, road }: TravelNetworks,
+  place: Coordinate,
+): Map<Platform, Access> {
+  return new Map(
+    rail.platformIndex
+      .findNearest(place, { radiusKm: MAX_WALK_MIN / WALK_MIN_PER_STRAIGHT_KM })
+      .filter((platform) => road.landMap.isOverLand(place, platform))
+      .map((platform) => {
+        const walkMin = calculateDistanceKm(place, platform) * WALK_MIN_PER_STRAIGHT_KM;
+        return [platform, createAccess('walk', walkMin + STATION_ENTRY_MIN)];
+      }),
+  );
+}
+
+function getBusRadiusKm(walkingAccess: Map<Platform, Access>): number {
+  const walks = [...walkingAccess].filter(([platform]) => platform.isRail);
+  if (walks.length === 0) return BUS_RADIUS_KM.withoutStation;
+  const isWellServed = walks.some(
+    ([platform, { minutes }]) => minutes <= MAX_SHORT_WALK_MIN && hasGoodService(platform),
+  );
+  return isWellServed ? 0 : BUS_RADIUS_KM.withStation;
+}
+
+/** Returns the nearest platforms, the nearest with good service, and the nearest pier or bus stop. */
+function findBusPlatforms(
+  { platformIndex }: RailNetwork,
+  place: Coordinate,
+  radiusKm: number,
+): Set<Platform> {
+  if (radiusKm === 0) return new Set();
+  const limits = { maxCount: BUS_PLATFORM_COUNT, radiusKm };
+  return new Set([
+    ...platformIndex.findNearest(place, limits),
+    ...platformIndex.findNearest(place, { ...limits, filter: hasGoodService }),
+    ...platformIndex.findNearest(place, { maxCount: 1, radiusKm, filter: ({ isRail }) => !isRail }),
+  ]);
 }

@@ -27,7 +27,7 @@ export function readThroughServices(services: NamedService[]): Service[] {
           calculateTrainsPerHour(row.peakHeadwayMin),
         ),
       }));
-    return { hops, hasSurcharge: parts.some((part) => part.hasSurcharge) };
+    return { hops, fare: parts[0].fare };
   });
 }
 
@@ -52,7 +52,7 @@ function sliceService(
       const firstIndex = hops.findIndex((hop) => hop.from.name === fromName);
       const lastIndex = hops.findIndex((hop) => hop.to.name === toName);
       if (firstIndex >= 0 && lastIndex >= firstIndex) {
-        return { hops: hops.slice(firstIndex, lastIndex + 1), hasSurcharge: service.hasSurcharge };
+        return { hops: hops.slice(firstIndex, lastIndex + 1), fare: service.fare };
       }
     }
   }

@@ -1,10 +1,11 @@
 import type { PointIndex } from '@server/geo/PointIndex';
 import type { Stop } from '@server/rail/lines';
 
-/** A node of the rail graph: one line at one station. */
+/** A node of the transit graph: one line at one station, pier or bus stop. */
 export interface Platform extends Stop {
   index: number;
   lineName: string;
+  isRail: boolean;
   arrivals: { service: Service; hopIndex: number }[];
   /** Includes the platform itself, for a change between trains of one line. */
   transfers: { platform: Platform; minutes: number }[];
@@ -24,10 +25,14 @@ export interface Hop {
   peakTrainsPerHour: number;
 }
 
+/** `surcharge` needs a limited express ticket. */
+export const FARES = ['ordinary', 'surcharge'] as const;
+export type Fare = (typeof FARES)[number];
+
 /** A stopping pattern that a passenger can ride without changing trains. */
 export interface Service {
   hops: Hop[];
-  hasSurcharge: boolean;
+  fare: Fare;
 }
 
 export interface RailNetwork {
