@@ -92,10 +92,10 @@ export const SKY_COLORS: Record<WeatherCode, Record<TimeOfDay, SkyColors>> = {
       glow: '#F7EBD2',
     },
     day: {
-      isDark: true,
-      gradient: ['#36557A', '#426689', '#4D7393', '#567A90'],
-      cloud: { highlight: '#5C7898', shade: '#233A58' },
-      ridges: ['#466880', '#385766', '#274450'],
+      isDark: false,
+      gradient: ['#7191B4', '#7C9FBF', '#8DAFC7', '#A9C4CF'],
+      cloud: { highlight: '#AEC3D8', shade: '#6C89AB' },
+      ridges: ['#87A8BC', '#729BA9', '#5B9092'],
       glow: '#C5D8E4',
     },
     dusk: {

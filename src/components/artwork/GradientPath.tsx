@@ -5,9 +5,10 @@ interface GradientPathProps {
   d: string;
   /** Spaced evenly from the top of the shape to its bottom. */
   colors: readonly string[];
+  opacity?: number;
 }
 
-export function GradientPath({ d, colors }: GradientPathProps): ReactElement {
+export function GradientPath({ d, colors, opacity }: GradientPathProps): ReactElement {
   const gradientId = useId();
   return (
     <>
@@ -18,7 +19,7 @@ export function GradientPath({ d, colors }: GradientPathProps): ReactElement {
           ))}
         </LinearGradient>
       </Defs>
-      <Path d={d} fill={`url(#${gradientId})`} />
+      <Path d={d} fill={`url(#${gradientId})`} fillOpacity={opacity} />
     </>
   );
 }

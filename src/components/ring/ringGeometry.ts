@@ -9,9 +9,9 @@ const RING_RADIUS = 37.3;
 export const RING_STROKE_WIDTH = 5.6;
 export const RING_CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 
-const STAR_ORBIT_RADIUS = 46;
-const STAR_TIP_RADIUS = 3.2;
-const STAR_NOTCH_RADIUS = 1.55;
+const STAR_ORBIT_RADIUS = 45.8;
+const STAR_TIP_RADIUS = 3.6;
+const STAR_NOTCH_RADIUS = 1.75;
 const STAR_VERTEX_COUNT = 10;
 
 /** Starts at the top and runs clockwise. */

@@ -1,20 +1,10 @@
 import { useEffect } from 'react';
-import {
-  Easing,
-  type SharedValue,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { DURATION_MS } from '~/theme/tokens';
 
-/**
- * Eases from 0 to `target`, and then to each new `target`. Reanimated's Reduce Motion setting is
- * known on the first render, so a full ring never shows for a frame before it starts to fill.
- */
+/** Eases from 0 to `target`, then to each new `target`. Under Reduce Motion `withTiming` jumps. */
 export function useFillAnimation(target: number): SharedValue<number> {
-  const isMotionReduced = useReducedMotion();
-  const animatedValue = useSharedValue(isMotionReduced ? target : 0);
+  const animatedValue = useSharedValue(0);
 
   useEffect(() => {
     animatedValue.set(

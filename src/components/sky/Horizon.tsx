@@ -1,39 +1,47 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { GradientPath } from '~/components/artwork/GradientPath';
-import { SKY_DETAIL_COLORS, type SkyColors } from '~/theme/skyColors';
-import { HORIZON_PATHS, HORIZON_SIZE } from './horizonPaths';
+import { HORIZON_WIDTH, SHORE_Y, SKYLINE_Y } from './horizonPaths';
+import { Lake } from './Lake';
+import { Landscape, type LandscapeProps } from './Landscape';
 import type { SkyLayout } from './skyLayout';
 
-interface HorizonProps {
-  colors: SkyColors;
+/** Anti-aliasing leaves a line between shapes that only touch. */
+const SEAM_OVERLAP = 2;
+
+interface HorizonProps extends LandscapeProps {
+  /** The opacity of the sunlight or moonlight on the lake. */
+  glintOpacity: number;
   layout: SkyLayout;
 }
 
-/** Each ridge fades into the colour behind it, which reads as mist in the valley. */
-export function Horizon({ colors, layout }: HorizonProps): ReactElement {
-  const { width, height } = HORIZON_SIZE;
-  const [far, middle, near] = colors.ridges;
-  const [, , , haze] = colors.gradient;
-  const townColor = colors.town ?? near;
+function buildBandPath(topY: number, bottomY: number): string {
+  return `M0 ${topY}V${bottomY}H${-HORIZON_WIDTH}V${topY}Z`;
+}
+
+/** Draws everything below the sky, in the coordinates of `HORIZON_PATHS`. */
+export function Horizon({ glintOpacity, layout, ...landscapeProps }: HorizonProps): ReactElement {
+  const { width, scale } = layout;
+  const height = Math.floor(layout.height - layout.horizonY + SKYLINE_Y * scale);
+  const bottomY = height / scale;
+  const [, , groundColor] = landscapeProps.colors.ridges;
 
   return (
     <Svg
-      width={layout.width}
-      height={Math.ceil(height * layout.scale)}
-      viewBox={`${-width} 0 ${width} ${height}`}
-      preserveAspectRatio="xMaxYMin slice"
+      width={width}
+      height={height}
+      viewBox={`${-width / scale} 0 ${width / scale} ${bottomY}`}
       style={styles.horizon}
     >
-      <GradientPath d={HORIZON_PATHS.mountain} colors={[colors.cloud.shade, far, haze]} />
-      <Path d={HORIZON_PATHS.snowCap} fill={colors.cloud.highlight} fillOpacity={0.85} />
-      <GradientPath d={HORIZON_PATHS.farRidge} colors={[far, haze]} />
-      <GradientPath d={HORIZON_PATHS.middleRidge} colors={[middle, far, far]} />
-      <Path d={HORIZON_PATHS.cedars} fill={townColor} />
-      <Path d={HORIZON_PATHS.buildings} fill={townColor} />
-      <Path d={HORIZON_PATHS.nearRidge} fill={near} />
-      <Path d={HORIZON_PATHS.windows} fill={colors.isDark ? SKY_DETAIL_COLORS.window : middle} />
+      <Landscape {...landscapeProps} />
+      <Path d={buildBandPath(SHORE_Y - SEAM_OVERLAP, bottomY)} fill={groundColor} />
+      {layout.hasLake && (
+        <Lake
+          {...landscapeProps}
+          surfacePath={buildBandPath(SHORE_Y, bottomY)}
+          glintOpacity={glintOpacity}
+        />
+      )}
     </Svg>
   );
 }

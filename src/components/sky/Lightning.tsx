@@ -12,9 +12,9 @@ const BOLT_SCALE = 0.75;
 
 /** A still sky shows a steady bolt, so that a storm differs from rain without motion. */
 export function Lightning({ layout, isPlaying }: SkyLayerProps): ReactElement {
-  const { width, height, scale, horizonY } = layout;
+  const { width, heightAboveLake, scale, horizonY } = layout;
   const bolt = (
-    <Svg width={width} height={height}>
+    <Svg width={width} height={heightAboveLake}>
       <LightningBolt
         x={width - RIGHT_INSET * scale}
         groundY={horizonY + VALLEY_DEPTH * scale}

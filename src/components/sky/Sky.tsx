@@ -33,7 +33,7 @@ export const Sky = memo(function Sky({ weatherCode, timeOfDay, isActive }: SkyPr
       <LinearGradient
         colors={SKY_COLORS[weatherCode][timeOfDay].gradient}
         locations={GRADIENT_LOCATIONS}
-        style={StyleSheet.absoluteFill}
+        style={{ height: layout?.heightAboveLake ?? '100%' }}
       />
       {layout && (
         <SkyScene

@@ -23,7 +23,7 @@ interface SkySceneProps extends SkyLayerProps {
 export function SkyScene({ weatherCode, timeOfDay, ...layerProps }: SkySceneProps): ReactElement {
   const { layout } = layerProps;
   const colors = SKY_COLORS[weatherCode][timeOfDay];
-  const { farClouds, nearClouds, visibility } = WEATHER_SCENES[weatherCode];
+  const { farClouds, nearClouds, visibility, isMountainVisible } = WEATHER_SCENES[weatherCode];
   const starDensity = STAR_DENSITY[timeOfDay] * visibility.stars;
 
   function renderClouds(bands: CloudBand[]): ReactElement[] {
@@ -44,7 +44,12 @@ export function SkyScene({ weatherCode, timeOfDay, ...layerProps }: SkySceneProp
       />
       {weatherCode === 'storm' && <Lightning {...layerProps} />}
       {renderClouds(nearClouds)}
-      <Horizon colors={colors} layout={layout} />
+      <Horizon
+        colors={colors}
+        isMountainVisible={isMountainVisible}
+        glintOpacity={timeOfDay === 'night' ? visibility.nightMoon : visibility.sun}
+        layout={layout}
+      />
       {PARTICLE_SHEETS[weatherCode].map((sheet) => (
         <ParticleLayer key={sheet.size} sheet={sheet} isDarkSky={colors.isDark} {...layerProps} />
       ))}

@@ -9,7 +9,7 @@ import type { SkyLayerProps, SkyLayout } from './skyLayout';
 /** One layer per period. Unequal periods keep the layers from pulsing together. */
 const TWINKLE_PERIODS_MS = [3100, 4700, 7300];
 const TWINKLE_KEYFRAMES = { from: { opacity: 1 }, '50%': { opacity: 0.3 }, to: { opacity: 1 } };
-const AREA_PER_STAR = 2000;
+const AREA_PER_STAR = 1500;
 const FIELD_HEIGHT_RATIO = 0.85;
 const SPARKLE_INTERVAL = 10;
 const MOON_CLEARANCE = 30;
@@ -30,7 +30,7 @@ function buildStarLayerPath(layout: SkyLayout, density: number, seed: number): s
       return '';
     return index % SPARKLE_INTERVAL === 0 && x > TEXT_WIDTH_RATIO * width
       ? buildSparklePath(x, y, random(3, 4.5) * scale)
-      : buildCirclePath(x, y, (0.35 + 0.55 * random(0, 1) ** 3) * scale);
+      : buildCirclePath(x, y, (0.42 + 0.5 * random(0, 1) ** 3) * scale);
   }).join('');
 }
 

@@ -77,7 +77,11 @@ function Moon({ timeOfDay, visibility, glowColor, layout }: SunAndMoonProps): Re
 
 export function SunAndMoon(props: SunAndMoonProps): ReactElement {
   return (
-    <Svg width={props.layout.width} height={props.layout.height} style={StyleSheet.absoluteFill}>
+    <Svg
+      width={props.layout.width}
+      height={props.layout.heightAboveLake}
+      style={StyleSheet.absoluteFill}
+    >
       <Sun {...props} />
       <Moon {...props} />
     </Svg>

@@ -55,6 +55,20 @@ test.each(['clear', 'cloud', 'rain', 'snow', 'storm'])(
   },
 );
 
+test('a header has no lake', async () => {
+  await renderSky();
+
+  expect(screen.queryByTestId('lake', HIDDEN)).toBeNull();
+});
+
+test('a full-screen sky has a lake', async () => {
+  await renderSky();
+
+  await resizeSky(390, 844);
+
+  expect(screen.getByTestId('lake', HIDDEN)).toBeOnTheScreen();
+});
+
 test('an empty layout leaves the scene unchanged', async () => {
   await renderSky({ timeOfDay: 'morning' });
   const moonPath = screen.getByTestId('moon', HIDDEN).props.d;

@@ -16,7 +16,7 @@ import { PALETTE } from '~/theme/artworkColors';
 
 const FAR_BUILDINGS = scatterPath(
   12,
-  (random, index) => `M${196 + 17 * index} 204v${-random(26, 70)}h15V204Z`,
+  (random, index) => `M${196 + 17 * index} 204v${-random(30, 44 + 4 * index)}h15V204Z`,
 );
 const OFFICE_WINDOWS = repeatPath(
   18,
@@ -35,7 +35,7 @@ export function DepartureScene(): ReactElement {
     <ArtworkCanvas
       background={[PALETTE.blue400, PALETTE.blue100, PALETTE.amber200, PALETTE.rose200]}
     >
-      <GlowingDisc x={206} y={134} radius={22} isRisingSun />
+      <GlowingDisc x={196} y={146} radius={24} isRisingSun />
       <Stroke
         d="M176 44h52M200 53h48M338 84h50M10 60h36"
         color={PALETTE.paper}

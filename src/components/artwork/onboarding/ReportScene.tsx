@@ -17,7 +17,7 @@ const STARS = buildStarFieldPath(70, 400, 200);
 const SLEEP_CURVE =
   'M86 128C100 128 100 190 118 190S136 146 152 146S166 184 184 184S200 138 218 138S232 172 250 172S268 140 282 136S302 122 314 120';
 const SOUND_BARS = scatterPath(39, (random, index) => {
-  const halfHeight = random(0.5, 2) + random(3, 8) * Math.sin(index / 3.5 - 1.6) ** 8;
+  const halfHeight = random(0.5, 2) + random(5, 8) * Math.sin(index / 3.5 - 1.6) ** 8;
   return `M${86 + 6 * index} ${214 - halfHeight}v${2 * halfHeight}`;
 });
 const MARKERS = [
@@ -33,11 +33,11 @@ export function ReportScene(): ReactElement {
       background={[PALETTE.indigo900, PALETTE.indigo700, PALETTE.plum400, PALETTE.rose200]}
     >
       <Path d={STARS} fill={PALETTE.paper} fillOpacity={0.7} />
-      <Glow x={70} y={52} radius={80} color={PALETTE.indigo200} opacity={0.4} />
+      <Glow x={96} y={50} radius={70} color={PALETTE.indigo200} opacity={0.4} />
       <Path
         d={
-          buildCrescentPath(62, 48, 19) +
-          buildSparklePath(300, 44, 7) +
+          buildCrescentPath(96, 50, 15) +
+          buildSparklePath(300, 52, 7) +
           buildSparklePath(356, 96, 5)
         }
         fill={PALETTE.amber100}

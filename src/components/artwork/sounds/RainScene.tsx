@@ -66,7 +66,6 @@ export function RainScene(): ReactElement {
       <Stroke d={RIPPLES} color={PALETTE.blue200} width={1.2} opacity={0.55} />
       <G transform="translate(208 128) rotate(16)">
         <Stroke d="M0 0V126" color={PALETTE.brown200} width={4.5} />
-        <Stroke d="M0 96V128" color={PALETTE.brown900} width={6.5} />
         <GradientPath
           d="M-118 0Q-66 -42 0 -58Q66 -42 118 0A118 24 0 0 1 -118 0Z"
           colors={[PALETTE.rose400, PALETTE.rose600]}
