@@ -1,6 +1,6 @@
-import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { runExpo } from './runExpo';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
@@ -15,23 +15,13 @@ function canCompileBytecode(): boolean {
 }
 
 function exportBundles(): void {
-  const { status, signal } = spawnSync(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export',
-      '--source-maps',
-      ...['--output-dir', OUTPUT_DIRECTORY],
-      ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-      ...(canCompileBytecode() ? [] : ['--no-bytecode']),
-    ],
-    {
-      cwd: PROJECT_DIRECTORY,
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      stdio: 'inherit',
-    },
-  );
-  if (status !== 0) throw new Error(`expo export ended with ${signal ?? `status ${status}`}`);
+  runExpo(PROJECT_DIRECTORY, [
+    'export',
+    '--source-maps',
+    ...['--output-dir', OUTPUT_DIRECTORY],
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    ...(canCompileBytecode() ? [] : ['--no-bytecode']),
+  ]);
 }
 
 function listBundleSources(platform: string): string[] {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '~/theme/tokens';
+import type { TextVariant } from '~/theme/typography';
 import { useColors } from '~/theme/useColors';
 import { IconLabel } from './IconLabel';
 import type { IconName } from './iconNames';
@@ -10,13 +11,14 @@ export interface BadgeProps {
   tone: Tone;
   icon: IconName;
   label: string;
+  variant?: TextVariant;
 }
 
-export function Badge({ tone, icon, label }: BadgeProps): ReactNode {
+export function Badge({ tone, icon, label, variant = 'note' }: BadgeProps): ReactNode {
   const backgroundColor = useColors()[TONES[tone].fill];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <IconLabel icon={icon} label={label} variant="note" color={TONES[tone].color} />
+      <IconLabel icon={icon} label={label} variant={variant} color={TONES[tone].color} />
     </View>
   );
 }

@@ -8,16 +8,18 @@ interface CardProps {
   /** A lead card holds one main value and has a larger radius. */
   isLead?: boolean;
   onPress?: () => void;
+  /** Replaces the text of a tappable card for a screen reader. */
+  spokenLabel?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ isLead, onPress, style, children }: CardProps): ReactNode {
+export function Card({ isLead, onPress, spokenLabel, style, children }: CardProps): ReactNode {
   const styles = useStyles();
   const cardStyle = [styles.card, isLead && styles.lead, style];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable onPress={onPress} style={cardStyle}>
+    <Touchable aria-label={spokenLabel} onPress={onPress} style={cardStyle}>
       {children}
     </Touchable>
   );

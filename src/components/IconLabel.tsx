@@ -12,6 +12,7 @@ interface IconLabelProps {
   label: string;
   variant?: TextVariant;
   color?: ColorName;
+  numberOfLines?: number;
 }
 
 export function IconLabel({
@@ -19,11 +20,12 @@ export function IconLabel({
   label,
   variant = 'detail',
   color = 'secondaryText',
+  numberOfLines,
 }: IconLabelProps): ReactNode {
   return (
     <Row gap="xxs" style={FLEX.shrink}>
       <Icon name={icon} size="small" color={color} />
-      <AppText variant={variant} color={color} style={FLEX.shrink}>
+      <AppText variant={variant} color={color} numberOfLines={numberOfLines} style={FLEX.shrink}>
         {label}
       </AppText>
     </Row>

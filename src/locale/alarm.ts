@@ -16,8 +16,11 @@ export const ALARM_TEXT = {
   add: 'アラームを追加',
   edit: 'アラームを編集',
   delete: 'アラームを削除',
-  deleteTitle: 'このアラームを削除しますか？',
-  deleteMessage: '予約済みの通知も取り消します。',
+  deleteConfirmation: {
+    title: 'このアラームを削除しますか？',
+    message: '予約済みの通知も取り消します。',
+    confirmLabel: '削除する',
+  },
   limitReached: (count: number): string => `アラームは${count}件まで登録できます。`,
   timeUntilRing: (duration: string): string => `あと${duration}`,
   ringsBetween: (startTime: string, endTime: string): string =>
@@ -40,7 +43,7 @@ export const ALARM_TEXT = {
   window: 'めざめの幅',
   windowOption: (windowMin: number): string => (windowMin === 0 ? 'なし' : `${windowMin}分`),
   windowHint: '「おやすみ」で記録している間は、この幅の中で眠りが浅いときに鳴らします。',
-  repeat: 'くり返し',
+  repeat: (days: string): string => `くり返し：${days}`,
   skipsHolidays: '祝日は鳴らさない',
   exceptHolidays: '祝日を除く',
   sound: 'アラーム音',
@@ -55,8 +58,6 @@ export const ALARM_TEXT = {
   tooLateMessage: (title: string, leaveBy: string, preparation: string): string =>
     `「${title}」は ${leaveBy} までに出発です。支度の${preparation}がとれません。`,
   moveOnce: (time: string): string => `今回だけ ${time} に早める`,
-  quotaUsedTitle: '今夜はアラームを自動で早められません',
-  quotaUsedMessage: '今週の自動チェックの無料枠を使い切りました。設定どおりの時刻に鳴らします。',
   missedTitle: (time: string): string => `${time} のアラームに応答がありませんでした`,
   missedMessage: 'くり返し鳴らしたあと、自動で止めました。',
 };

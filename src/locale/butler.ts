@@ -11,9 +11,11 @@ export const BUTLER_TEXT = {
   shortfallMessage: 'アラームを早めると、余裕をもって出発できます。',
   regenerate: '別の案をつくる',
   generating: '段取りを考えています',
-  needsConnectionTitle: '接続が必要です',
-  needsConnectionMessage: '段取りの作成とチェックは、インターネットにつないで行ってください。',
-  signInTitle: 'ログインが必要です',
+  needsConnection: {
+    title: '接続が必要です',
+    message: '段取りの作成とチェックは、インターネットにつないで行ってください。',
+  },
+
   disclosure:
     '段取りをつくるため、予定の件名と時刻、移動手段、天気、アラームの時刻、最近の睡眠時間と寝つきをサーバーに送ります。音声は送りません。',
 };

@@ -1,4 +1,5 @@
 import { addLocalDays, getWeekday, type LocalDate } from '~/domain/time/localDate';
+import { MINUTE_MS } from '~/domain/time/units';
 import { type CurrentTime, getLocalDate, getToday, getWallTime } from '~/domain/time/zonedTime';
 
 export const WEEKDAY_NAMES = ['日', '月', '火', '水', '木', '金', '土'];
@@ -16,6 +17,15 @@ export function formatDuration(durationMin: number): string {
   const minutes = roundedMin % 60;
   if (hours === 0) return `${minutes}分`;
   return minutes === 0 ? `${hours}時間` : `${hours}時間${minutes}分`;
+}
+
+/** Rounds up, so that the result agrees with two clock times that show no seconds. */
+export function formatTimeUntil(at: number, now: number): string {
+  return formatDuration(Math.ceil((at - now) / MINUTE_MS));
+}
+
+export function formatTimeRange(start: string, end: string): string {
+  return `${start}〜${end}`;
 }
 
 export function formatMonthDay(date: LocalDate): string {
@@ -44,6 +54,11 @@ export function formatRelativeDay(at: number, time: CurrentTime): string {
 
 export function formatDayAndTime(at: number, time: CurrentTime): string {
   return `${formatRelativeDay(at, time)} ${getWallTime(at, time.timeZone)}`;
+}
+
+export function formatFullDateTime(at: number, timeZone: string): string {
+  const date = getLocalDate(at, timeZone);
+  return `${date.slice(0, 4)}年${formatMonthDay(date)} ${getWallTime(at, timeZone)}`;
 }
 
 export function formatRepeatDays(repeatDays: readonly number[]): string {

@@ -3,14 +3,17 @@ export const HOME_TEXT = {
   sleepToday: '今日の睡眠',
   goal: (duration: string): string => `目標 ${duration}`,
   stars: (starCount: number): string => `星 ${starCount} / 10`,
-  goalReached: '目標を達成しました',
-  goalRemaining: (duration: string): string => `目標まであと${duration}`,
+  goalReached: (duration: string): string => `目標の${duration}を達成`,
   ringHint: '眠るとリングが満ちて、星が増えていきます。',
   temperature: (temperatureC: number): string => `${Math.round(temperatureC)}℃`,
   precipitation: (percent: number): string => `降水確率 ${percent}%`,
   nextDeparture: '次の出発',
-  noDeparture: '出発の予定はありません',
-  noDepartureHint: 'カレンダーや通勤を登録すると、家を出る時刻がわかります。',
-  unresolvedDeparture: '出発時刻が決まっていない予定があります',
-  unresolvedDepartureHint: '予定を開いて、場所や自宅を確認してください。',
+  noDeparture: {
+    title: '出発の予定はありません',
+    message: 'カレンダーや通勤を登録すると、家を出る時刻がわかります。',
+  },
+  unresolvedDeparture: {
+    title: '出発時刻が決まっていない予定があります',
+    message: '予定を開いて、場所や自宅を確認してください。',
+  },
 };

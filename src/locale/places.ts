@@ -1,5 +1,6 @@
 export const PLACE_TEXT = {
   home: '自宅',
+  registerHome: '自宅を登録する',
   currentHome: '登録している自宅',
   useCurrentPosition: '現在地を自宅にする',
   locatedPosition: '現在地から登録した場所',
@@ -7,10 +8,12 @@ export const PLACE_TEXT = {
   searchLabel: '駅名・住所・施設名',
   searchPlaceholder: '例：渋谷駅、札幌市中央区北1条',
   candidates: '候補',
-  noResultsTitle: '見つかりませんでした',
-  noResultsMessage: '近くの駅名や、市区町村からの住所でお試しください。',
-  signInTitle: '場所の検索にはログインが必要です',
-  signInMessage: 'メールアドレスだけでログインできます。',
+  noResults: {
+    title: '見つかりませんでした',
+    message: '近くの駅名や、市区町村からの住所でお試しください。',
+  },
+
+  signInMessage: '駅名や住所で探すには、メールアドレスでログインしてください。',
   nearbyStations: '近くの駅',
   useApproximate: 'おおよその場所のまま使う',
   searchAgain: '別の場所を探す',
@@ -24,8 +27,11 @@ export const PLACE_TEXT = {
   addPlace: '場所を追加',
   editPlace: '場所を編集',
   deletePlace: '場所を削除',
-  deletePlaceTitle: 'この場所を削除しますか？',
-  deletePlaceMessage: 'この場所への通勤・通学の設定も削除します。',
+  deletePlaceConfirmation: {
+    title: 'この場所を削除しますか？',
+    message: 'この場所への通勤・通学の設定も削除します。',
+    confirmLabel: '削除する',
+  },
   name: '名前',
   namePlaceholder: '例：会社',
   duplicateName: '同じ名前の場所がすでにあります。',
@@ -45,4 +51,9 @@ export const PLACE_TEXT = {
   commuteDaysRequired: '曜日をひとつ以上選んでください。',
   commuteSkipsHolidays: '祝日は除く',
   deleteCommute: '通勤・通学を削除',
+  deleteCommuteConfirmation: {
+    title: '通勤・通学を削除しますか？',
+    message: '登録した場所は残ります。',
+    confirmLabel: '削除する',
+  },
 };

@@ -11,7 +11,7 @@ export const PLAN_NAMES = {
 export const PREMIUM_TEXT = {
   title: 'プレミアム',
   heading: 'あさよみプレミアム',
-  learnMore: 'プレミアムを見る',
+
   benefits: {
     butler: {
       title: 'バトラー',
@@ -32,9 +32,9 @@ export const PREMIUM_TEXT = {
     yearly: (price: string): string => `${price} / 年`,
   },
   monthlyEquivalent: (price: string): string => `1か月あたり約${price}`,
-  taxIncluded: '価格は税込みです。',
+  trialUsed: '価格は税込みです。このアカウントの無料体験は利用済みです。',
   startTrial: (trialDays: number): string => `${trialDays}日間 無料で試す`,
-  trialTerms: '無料体験は1回だけです。終了後に自動で課金されることはありません。',
+  trialTerms: '価格は税込みです。無料体験は1回だけで、終了後に自動で課金されることはありません。',
   subscribe: (planName: string): string => `${planName}に申し込む`,
   restore: '購入を復元',
   activeTitle: (planName: string): string => `${planName}をご利用中です`,

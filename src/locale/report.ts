@@ -40,37 +40,44 @@ export const UNSCORED_TEXT: Record<UnscoredReason, { title: string; message: str
 export const REPORT_TEXT = {
   views: { list: '記録', week: '週', month: '月' },
   viewLabel: 'レポートの表示',
-  emptyTitle: 'まだレポートがありません',
-  emptyMessage: '「今夜」の「おやすみ」から眠ると、翌朝ここにレポートが届きます。',
+  empty: {
+    title: 'まだレポートがありません',
+    message: '「今夜」の「おやすみ」から眠ると、翌朝ここにレポートが届きます。',
+  },
   goToTonight: '「今夜」を開く',
-  score: '睡眠スコア',
+
   estimatedScore: '睡眠スコア（推定）',
   pointUnit: '点',
   points: (score: number): string => `${Math.round(score)}点`,
   partPoints: (points: number, maxPoints: number): string =>
     `${Number(points.toFixed(1))} / ${maxPoints}`,
   count: (count: number): string => `${count}回`,
-  timeRange: (startTime: string, endTime: string): string => `${startTime}〜${endTime}`,
   interrupted: '中断',
-  interruptedTitle: '記録が途中で止まりました',
-  interruptedMessage: 'アプリが終了したため、そこまでの記録でレポートを作りました。',
+  interruption: {
+    title: '記録が途中で止まりました',
+    message: 'アプリが終了したため、そこまでの記録でレポートを作りました。',
+  },
   chartTitle: '一晩の音と眠り（推定）',
   chartHint: 'グラフをなぞると、その時刻の様子がわかります。',
   clipMarkerHint: '輪のついた印をタップすると、録音を再生します。',
   chartSummary: (summary: string): string => `一晩のグラフ。${summary}`,
   stageReadout: (stageName: string): string => `眠り：${stageName}`,
-  missingRecordingTitle: 'この夜のグラフは読み込めません',
-  missingRecordingMessage: 'スコアと睡眠時間は残っています。',
+  missingRecording: {
+    title: 'この夜のグラフは読み込めません',
+    message: 'スコアと睡眠時間は残っています。',
+  },
   clips: '録音',
   noClips: (retentionDays: number): string =>
+    `この夜の録音はありません。録音は${retentionDays}日たつと削除されます。`,
+  clipsDisabled: (retentionDays: number): string =>
     `録音はありません。設定の「録音を残す」をオンにすると、${retentionDays}日間聞き返せます。`,
   showAllClips: (clipCount: number): string => `${clipCount}件すべて表示`,
   playClip: (name: string): string => `${name}の録音を再生`,
   stopClip: (name: string): string => `${name}の録音を止める`,
   delete: 'レポートを削除',
-  deleteTitle: 'このレポートを削除しますか？',
-  deleteMessage: 'グラフと録音も削除します。元には戻せません。',
-  timeUntilDeparture: (duration: string, time: string): string =>
-    `出発まであと${duration}（${time}）`,
-  departureOverdue: (time: string): string => `出発時刻の ${time} を過ぎています`,
+  deleteConfirmation: {
+    title: 'このレポートを削除しますか？',
+    message: 'グラフと録音も削除します。元には戻せません。',
+    confirmLabel: '削除する',
+  },
 };

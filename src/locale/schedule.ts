@@ -38,7 +38,8 @@ export const SCHEDULE_TEXT = {
   noEvents: '予定はありません',
   refresh: '予定を更新',
   leaveBy: (time: string): string => `${time} までに出発`,
-  previousDay: '前日',
+  timeUntilDeparture: (duration: string): string => `出発まであと${duration}`,
+  departureOverdue: '出発の時刻を過ぎています',
   estimatedTravel: (modeName: string, duration: string): string =>
     `${modeName} ${duration}（目安）`,
   ownTravel: (modeName: string, duration: string): string => `${modeName} ${duration}`,
@@ -47,19 +48,26 @@ export const SCHEDULE_TEXT = {
   monitored: '自動チェック中',
   alerted: (earlierMin: number): string => `${earlierMin}分早まりました`,
   conflict: '前の予定と重なります',
+  conflictTitle: '前の予定が終わる前に、出発時刻になります',
   conflictMessage: (title: string, endTime: string): string =>
     `「${title}」は ${endTime} までです。終わってからでは間に合わないおそれがあります。`,
-  offlineTitle: 'オフラインです',
-  staleTitle: '最新の情報を取得できていません',
-  staleMessage: '前回調べた出発時刻を表示しています。',
-  calendarFailureTitle: 'カレンダーを読み込めませんでした',
-  calendarFailureMessage: '前回読み込んだ予定を表示しています。',
+  offline: { title: 'オフラインです', message: '出発時刻は、前回調べたものを表示します。' },
+  lookupFailure: {
+    title: '最新の情報を取得できていません',
+    message: '前回調べた出発時刻を表示しています。',
+  },
+  noHome: { title: '自宅が登録されていません', message: '現在地や最寄り駅から登録できます。' },
+  calendarFailure: {
+    title: 'カレンダーを読み込めませんでした',
+    message: '前回読み込んだ予定を表示しています。',
+  },
   addCommute: 'いつもの通勤・通学を登録',
 };
 
 export const PLAN_TEXT = {
   title: '出発プラン',
   destination: '行き先',
+  searchDestination: '行き先を探す',
   origin: '出発地',
   previousEventOrigin: (name: string): string => `${name}（前の予定）`,
   automaticOrigin: '自動（自宅または前の予定）',

@@ -15,8 +15,10 @@ export const SETTINGS_TEXT = {
   calendars: 'カレンダー',
   calendarCount: (selectedCount: number): string => `${selectedCount}件を表示`,
   calendarsHint: 'オンにしたカレンダーの、今日と明日の予定を表示します。',
-  noCalendarsTitle: 'カレンダーが見つかりません',
-  noCalendarsMessage: '端末の設定で、カレンダーのアカウントを追加してください。',
+  noCalendars: {
+    title: 'カレンダーが見つかりません',
+    message: '端末の設定で、カレンダーのアカウントを追加してください。',
+  },
   defaultBuffer: '標準の余裕時間',
   preparation: '朝の支度',
   departureReminder: '出発のお知らせ',

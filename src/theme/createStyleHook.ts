@@ -6,11 +6,11 @@ import { useColors } from './useColors';
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByColors = new Map<Colors, Styles>();
+  const stylesByColors = new WeakMap<Colors, Styles>();
 
   return function useStyles() {
     const colors = useColors();
-    const styles = stylesByColors.get(colors) ?? buildStyles(colors);
+    const styles = stylesByColors.get(colors) ?? StyleSheet.create(buildStyles(colors));
     stylesByColors.set(colors, styles);
     return styles;
   };

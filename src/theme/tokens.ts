@@ -11,3 +11,6 @@ export const WIDTH = { column: 600, twoColumnBreakpoint: 760, twoColumnContent: 
 export const DURATION_MS = { short: 160, medium: 240, long: 360, fill: 520 } as const;
 
 export const OPACITY = { pressed: 0.7, disabled: 0.45 } as const;
+
+/** The number of screen heights that a virtualised list keeps rendered. */
+export const LIST_WINDOW_SIZE = 5;

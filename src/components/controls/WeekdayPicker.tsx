@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { AppText } from '~/components/AppText';
+import { StyleSheet } from 'react-native';
+import { Row } from '~/components/layout/Row';
 import { WEEKDAYS } from '~/domain/time/localDate';
 import { COMMON_TEXT } from '~/locale/common';
 import { WEEKDAY_NAMES } from '~/locale/format';
-import { createStyleHook } from '~/theme/createStyleHook';
-import { RADIUS, SPACE } from '~/theme/tokens';
-import { Touchable } from './Touchable';
+import { SPACE } from '~/theme/tokens';
+import { Chip } from './Chip';
 
 interface WeekdayPickerProps {
   value: number[];
@@ -14,39 +13,24 @@ interface WeekdayPickerProps {
 }
 
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactNode {
-  const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <Row wraps gap="xxs" style={styles.row}>
       {WEEKDAYS.map((weekday) => {
         const isSelected = value.includes(weekday);
         const otherDays = value.filter((day) => day !== weekday);
         return (
-          <Touchable
+          <Chip
             key={weekday}
             role="checkbox"
-            aria-label={COMMON_TEXT.weekday(WEEKDAY_NAMES[weekday])}
-            aria-checked={isSelected}
+            label={WEEKDAY_NAMES[weekday]}
+            spokenLabel={COMMON_TEXT.weekday(WEEKDAY_NAMES[weekday])}
+            isSelected={isSelected}
             onPress={() => onChange(isSelected ? otherDays : [...otherDays, weekday].sort())}
-            style={[styles.day, isSelected && styles.selected]}
-          >
-            <AppText variant="label" color={isSelected ? 'onAccent' : 'secondaryText'} isCentered>
-              {WEEKDAY_NAMES[weekday]}
-            </AppText>
-          </Touchable>
+          />
         );
       })}
-    </View>
+    </Row>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SPACE.xxs,
-    paddingVertical: SPACE.sm,
-  },
-  day: { borderRadius: RADIUS.pill, backgroundColor: colors.mutedFill },
-  selected: { backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({ row: { justifyContent: 'center', paddingVertical: SPACE.sm } });

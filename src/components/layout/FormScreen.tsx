@@ -8,13 +8,20 @@ import { ScrollContent } from './ScrollContent';
 
 interface FormScreenProps {
   title: string;
+  isNarrow?: boolean;
   isValid: boolean;
   onSave: () => void;
   children: ReactNode;
 }
 
 /** A form under a pinned header with cancel and save. */
-export function FormScreen({ title, isValid, onSave, children }: FormScreenProps): ReactNode {
+export function FormScreen({
+  title,
+  isNarrow,
+  isValid,
+  onSave,
+  children,
+}: FormScreenProps): ReactNode {
   const navigation = useNavigation();
   return (
     <ScreenFrame>
@@ -27,7 +34,7 @@ export function FormScreen({ title, isValid, onSave, children }: FormScreenProps
           <Button variant="text" label={COMMON_TEXT.save} isDisabled={!isValid} onPress={onSave} />
         }
       />
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent isNarrow={isNarrow}>{children}</ScrollContent>
     </ScreenFrame>
   );
 }

@@ -1,0 +1,54 @@
+import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
+import { FakeBilling } from '@dev/billing.fake';
+import { DEV_SERVER_PORT } from '@dev/devServerPort';
+import { ControlPanel } from '@dev/panel/ControlPanel';
+import { DevServerClient } from '@dev/panel/DevServerClient';
+import { listServerSections } from '@dev/panel/serverSections';
+import { App } from '~/App';
+import type { NativeControls } from '~/components/controls/nativeControls';
+import { createAppRuntime } from '~/runtime';
+import { createApiClient } from '~/services/api/apiClient';
+import { createKeyValueStorage } from '~/services/platform/keyValueStorage';
+import { BrowserTimePicker } from './BrowserTimePicker';
+import { ClockDriver } from './ClockDriver';
+import { DialogHost } from './DialogHost';
+import { PreviewDevices } from './PreviewDevices';
+import { createPreviewHttpClient } from './previewHttpClient';
+import { listPreviewSections } from './previewSections';
+
+const BROWSER_CONTROLS: NativeControls = {
+  TimePicker: BrowserTimePicker,
+  SheetTextInput: TextInput,
+};
+
+/** The query parameter `serverPort` selects another dev server, so that journeys can run in parallel. */
+export function startApp(): void {
+  const serverPort = Number(
+    new URLSearchParams(location.search).get('serverPort') ?? DEV_SERVER_PORT,
+  );
+  const serverUrl = `http://127.0.0.1:${serverPort}`;
+  const server = new DevServerClient(serverUrl);
+  const devices = new PreviewDevices();
+  const billing = new FakeBilling(devices.clock);
+  const { httpClient, waitForRequests } = createPreviewHttpClient(serverUrl, server, devices);
+  const api = createApiClient(httpClient, devices.tokenStore);
+  const runtime = createAppRuntime({ ...devices, storage: createKeyValueStorage(), api, billing });
+  const driver = runtime && new ClockDriver(devices, runtime.store, waitForRequests);
+
+  driver?.startRealTime();
+  registerRootComponent(() => (
+    <>
+      <App runtime={runtime} nativeControls={BROWSER_CONTROLS} />
+      <DialogHost dialog={devices.dialog} />
+      {driver && (
+        <ControlPanel
+          listSections={() => [
+            ...listPreviewSections(runtime, devices, driver),
+            ...listServerSections(runtime, server, billing),
+          ]}
+        />
+      )}
+    </>
+  ));
+}

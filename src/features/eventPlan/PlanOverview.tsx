@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '~/components/AppText';
+import { Card } from '~/components/Card';
+import { Notice } from '~/components/Notice';
+import { type EventPlan, findConflictingEvent, hasDeparture } from '~/domain/departure/eventPlan';
+import { getWallTime } from '~/domain/time/zonedTime';
+import { DepartureSummary } from '~/features/schedule/DepartureSummary';
+import { formatEventTimes, getEventTitle } from '~/features/schedule/planViewModel';
+import { UnresolvedNotice } from '~/features/schedule/UnresolvedNotice';
+import { useAppState } from '~/hooks/useRuntime';
+import { ACCOUNT_TEXT } from '~/locale/account';
+import { formatDayAndTime, formatRelativeDay } from '~/locale/format';
+import { PLACE_TEXT } from '~/locale/places';
+import { PLAN_TEXT, SCHEDULE_TEXT } from '~/locale/schedule';
+import { selectDisplayTime, selectEventPlans } from '~/state/selectors';
+import { ApproximatePlaceNotice } from './ApproximatePlaceNotice';
+import type { EndpointSearchRequest } from './EndpointSearch';
+
+export interface PlanSectionProps {
+  plan: EventPlan;
+  onSearch: (request: EndpointSearchRequest) => void;
+}
+
+export function PlanOverview({ plan, onSearch }: PlanSectionProps): ReactNode {
+  const navigation = useNavigation();
+  const time = useAppState(selectDisplayTime);
+  const conflict = findConflictingEvent(plan, useAppState(selectEventPlans));
+  const openHomeLocation = (): void => navigation.navigate('HomeLocation');
+  const searchAction = {
+    label: PLAN_TEXT.searchDestination,
+    onPress: () => onSearch({ end: 'destination' }),
+  };
+
+  return (
+    <>
+      <Card isLead>
+        <View>
+          <AppText
+            variant="note"
+            color="secondaryText"
+          >{`${formatRelativeDay(plan.event.startAt, time)} ${formatEventTimes(plan.event, time.timeZone)}`}</AppText>
+          <AppText variant="heading">{getEventTitle(plan.event)}</AppText>
+        </View>
+        {hasDeparture(plan) ? (
+          <DepartureSummary plan={plan} />
+        ) : (
+          <UnresolvedNotice
+            plan={plan}
+            actions={{
+              noLocation: searchAction,
+              ambiguous: searchAction,
+              notFound: searchAction,
+              noHome: { label: PLACE_TEXT.registerHome, onPress: openHomeLocation },
+              signedOut: {
+                label: ACCOUNT_TEXT.signIn,
+                onPress: () => navigation.navigate('SignIn'),
+              },
+            }}
+          />
+        )}
+        {plan.estimate && (
+          <AppText variant="note" color="secondaryText">
+            {PLAN_TEXT.checkedAt(formatDayAndTime(plan.estimate.checkedAt, time))}
+          </AppText>
+        )}
+      </Card>
+      {conflict && (
+        <Notice
+          tone="warning"
+          title={SCHEDULE_TEXT.conflictTitle}
+          message={SCHEDULE_TEXT.conflictMessage(
+            getEventTitle(conflict),
+            getWallTime(conflict.endAt, time.timeZone),
+          )}
+        />
+      )}
+      <ApproximatePlaceNotice
+        endpoint={plan.destination?.endpoint}
+        onRefine={(place) => onSearch({ end: 'destination', place })}
+      />
+      <ApproximatePlaceNotice
+        endpoint={plan.origin?.endpoint}
+        onRefine={(place) =>
+          plan.origin?.source === 'home' ? openHomeLocation() : onSearch({ end: 'origin', place })
+        }
+      />
+    </>
+  );
+}

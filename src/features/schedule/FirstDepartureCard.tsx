@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '~/components/AppText';
+import { Card } from '~/components/Card';
+import { Icon } from '~/components/Icon';
+import { IconLabel } from '~/components/IconLabel';
+import { Row } from '~/components/layout/Row';
+import { TitledText } from '~/components/TitledText';
+import { useAppState } from '~/hooks/useRuntime';
+import { formatDayAndTime } from '~/locale/format';
+import { HOME_TEXT } from '~/locale/home';
+import { selectDisplayTime, selectFirstDeparture } from '~/state/selectors';
+import { DepartureSummary } from './DepartureSummary';
+import { getEventTitle } from './planViewModel';
+import { selectUnresolvedTrips } from './scheduleSelectors';
+
+export function FirstDepartureCard(): ReactNode {
+  const navigation = useNavigation();
+  const time = useAppState(selectDisplayTime);
+  const plan = useAppState(selectFirstDeparture);
+  const hasUnresolvedTrip = useAppState((state) => selectUnresolvedTrips(state).length > 0);
+
+  return (
+    <Card isLead onPress={() => navigation.navigate('Tabs', { screen: 'Schedule' })}>
+      <Row style={styles.heading}>
+        <IconLabel
+          icon="departure"
+          label={HOME_TEXT.nextDeparture}
+          variant="label"
+          color="accent"
+        />
+        <Icon name="forward" size="small" />
+      </Row>
+      {plan ? (
+        <View>
+          <AppText
+            variant="detail"
+            numberOfLines={2}
+          >{`${formatDayAndTime(plan.event.startAt, time)} ${getEventTitle(plan.event)}`}</AppText>
+          <DepartureSummary plan={plan} />
+        </View>
+      ) : (
+        <TitledText
+          {...(hasUnresolvedTrip ? HOME_TEXT.unresolvedDeparture : HOME_TEXT.noDeparture)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } });

@@ -1,0 +1,58 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '~/components/AppText';
+import { Card } from '~/components/Card';
+import { Icon } from '~/components/Icon';
+import { IconLabel } from '~/components/IconLabel';
+import { Row } from '~/components/layout/Row';
+import { type EventPlan, hasDeparture } from '~/domain/departure/eventPlan';
+import { useAppState } from '~/hooks/useRuntime';
+import { joinDetails } from '~/locale/format';
+import { SCHEDULE_TEXT } from '~/locale/schedule';
+import { FLEX } from '~/theme/flexStyles';
+import { SPACE } from '~/theme/tokens';
+import { DepartureSummary } from './DepartureSummary';
+import { describeLocation, formatEventTimes, getEventTitle } from './planViewModel';
+import { UnresolvedNotice } from './UnresolvedNotice';
+
+interface PlanCardProps {
+  plan: EventPlan;
+  onOpen: (planId: string) => void;
+}
+
+export const PlanCard = memo(function PlanCard({ plan, onOpen }: PlanCardProps): ReactNode {
+  const { event } = plan;
+  const times = useAppState(({ timeZone }) => formatEventTimes(event, timeZone));
+  const isUpcomingTrip = useAppState(
+    ({ displayedAt }) => event.kind === 'trip' && event.startAt > displayedAt,
+  );
+  const location = describeLocation(plan);
+
+  return (
+    <Card onPress={isUpcomingTrip ? () => onOpen(plan.id) : undefined} style={styles.card}>
+      <Row>
+        <View style={FLEX.fill}>
+          <AppText variant="note" color="secondaryText">
+            {joinDetails(times, event.kind === 'trip' && !isUpcomingTrip && SCHEDULE_TEXT.started)}
+          </AppText>
+          <AppText variant="heading" numberOfLines={2}>
+            {getEventTitle(event)}
+          </AppText>
+          {location !== '' && (
+            <IconLabel
+              icon={event.kind === 'online' ? 'online' : 'place'}
+              label={location}
+              variant="note"
+              numberOfLines={2}
+            />
+          )}
+        </View>
+        {isUpcomingTrip && <Icon name="forward" size="small" />}
+      </Row>
+      {isUpcomingTrip &&
+        (hasDeparture(plan) ? <DepartureSummary plan={plan} /> : <UnresolvedNotice plan={plan} />)}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ card: { marginTop: SPACE.xs } });

@@ -1,0 +1,88 @@
+import type { BadgeProps } from '~/components/Badge';
+import {
+  type EventPlan,
+  findConflictingEvent,
+  type PlanWithDeparture,
+} from '~/domain/departure/eventPlan';
+import type { PlannedEvent } from '~/domain/departure/planRecord';
+import { getPlanState, type ServerAccess } from '~/domain/departure/planState';
+import { getDayRange, listScheduleDates, overlapsRange } from '~/domain/departure/scheduleRange';
+import type { LocalDate } from '~/domain/time/localDate';
+import { type CurrentTime, getLocalDate, getToday, getWallTime } from '~/domain/time/zonedTime';
+import {
+  formatDate,
+  formatDayAndTime,
+  formatDuration,
+  formatRelativeDate,
+  formatTimeRange,
+} from '~/locale/format';
+import { SCHEDULE_TEXT, TRAVEL_MODE_NAMES } from '~/locale/schedule';
+
+export function getEventTitle({ title }: PlannedEvent): string {
+  return title.trim() || SCHEDULE_TEXT.untitled;
+}
+
+export function formatEventTimes({ kind, startAt, endAt }: PlannedEvent, timeZone: string): string {
+  if (kind === 'allDay') return SCHEDULE_TEXT.allDay;
+  const startTime = getWallTime(startAt, timeZone);
+  return endAt > startAt ? formatTimeRange(startTime, getWallTime(endAt, timeZone)) : startTime;
+}
+
+/** Names the date when the trip begins before the day of its event. */
+export function formatLeaveBy(
+  { event, departure: { leaveBy } }: PlanWithDeparture,
+  time: CurrentTime,
+): string {
+  const isSameDate =
+    getLocalDate(leaveBy, time.timeZone) === getLocalDate(event.startAt, time.timeZone);
+  return SCHEDULE_TEXT.leaveBy(
+    isSameDate ? getWallTime(leaveBy, time.timeZone) : formatDayAndTime(leaveBy, time),
+  );
+}
+
+export function describeTravel({ mode, route, departure }: PlanWithDeparture): string {
+  const formatTravel =
+    route.ownTravelMin === null ? SCHEDULE_TEXT.estimatedTravel : SCHEDULE_TEXT.ownTravel;
+  return formatTravel(TRAVEL_MODE_NAMES[mode], formatDuration(departure.travelMin));
+}
+
+export function describeLocation({ event, destination }: EventPlan): string {
+  if (event.kind === 'online') return SCHEDULE_TEXT.online;
+  return event.locationText.replace(/\s+/g, ' ') || (destination?.name ?? '');
+}
+
+export function listPlanBadges(
+  plan: PlanWithDeparture,
+  plans: readonly EventPlan[],
+  serverAccess: ServerAccess,
+): BadgeProps[] {
+  const badges: BadgeProps[] = [];
+  const alert = plan.announcement?.alert;
+  if (alert)
+    badges.push({ tone: 'error', icon: 'warning', label: SCHEDULE_TEXT.alerted(alert.earlierMin) });
+  if (getPlanState(plan, serverAccess) === 'stale')
+    badges.push({ tone: 'warning', icon: 'offline', label: SCHEDULE_TEXT.stale });
+  if (findConflictingEvent(plan, plans))
+    badges.push({ tone: 'warning', icon: 'warning', label: SCHEDULE_TEXT.conflict });
+  if (plan.departure.marginMin > 0)
+    badges.push({ tone: 'neutral', icon: 'place', label: SCHEDULE_TEXT.approximate });
+  if (plan.monitor) badges.push({ tone: 'info', icon: 'refresh', label: SCHEDULE_TEXT.monitored });
+  return badges;
+}
+
+export interface DaySection {
+  key: LocalDate;
+  title: string;
+  data: EventPlan[];
+}
+
+export function listDaySections(plans: readonly EventPlan[], time: CurrentTime): DaySection[] {
+  return listScheduleDates(time).map((date) => {
+    const range = getDayRange(date, time.timeZone);
+    return {
+      key: date,
+      title: `${formatRelativeDate(date, getToday(time))} ${formatDate(date)}`,
+      data: plans.filter(({ event }) => overlapsRange(event, range)),
+    };
+  });
+}

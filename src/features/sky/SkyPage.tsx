@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '~/components/layout/Column';
+import { Sky } from '~/components/sky/Sky';
+import type { TimeOfDay } from '~/domain/time/timeOfDay';
+import { useLayout } from '~/hooks/useLayout';
+import { useAppState } from '~/hooks/useRuntime';
+import { createStyleHook } from '~/theme/createStyleHook';
+import { FLEX } from '~/theme/flexStyles';
+import { RADIUS, SPACE } from '~/theme/tokens';
+import { ColorOverrideContext } from '~/theme/useColors';
+import { useCurrentSky } from './useCurrentSky';
+
+const HEADER_HEIGHT = { short: 190, regular: 236, wide: 316 };
+
+interface SkyPageProps {
+  fixedTimeOfDay?: TimeOfDay;
+  header: ReactNode;
+  children: ReactNode;
+}
+
+/** A header on the sky, and a panel that scrolls over it. The sky stays behind the status bar. */
+export function SkyPage({ fixedTimeOfDay, header, children }: SkyPageProps): ReactNode {
+  const styles = useStyles();
+  const topInset = useSafeAreaInsets().top;
+  const { contentStyle, isShort, isTwoColumn } = useLayout();
+  const { scene, contentColors, statusBarStyle } = useCurrentSky(fixedTimeOfDay);
+  const isFocused = useIsFocused();
+  const isVisible = useAppState(
+    ({ isForeground, session }) => isFocused && isForeground && !session,
+  );
+  const fullHeight = isTwoColumn ? HEADER_HEIGHT.wide : HEADER_HEIGHT.regular;
+  const minHeight = isShort ? HEADER_HEIGHT.short : fullHeight;
+  const [headerHeight, setHeaderHeight] = useState(minHeight);
+
+  return (
+    <View style={FLEX.fill}>
+      {isVisible && <StatusBar style={statusBarStyle} />}
+      <View style={[styles.sky, { height: topInset + headerHeight + RADIUS.leadCard }]}>
+        <Sky {...scene} isActive={isVisible} />
+      </View>
+      <ScrollView
+        bounces={false}
+        style={{ marginTop: topInset }}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+          style={[contentStyle, styles.header, { minHeight }]}
+        >
+          <ColorOverrideContext value={contentColors}>{header}</ColorOverrideContext>
+        </View>
+        <View style={styles.panel}>
+          <Column style={contentStyle}>{children}</Column>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  sky: { position: 'absolute', width: '100%' },
+  scrollContent: { flexGrow: 1 },
+  header: { paddingTop: SPACE.xs, paddingBottom: SPACE.xxl },
+  panel: {
+    flexGrow: 1,
+    paddingVertical: SPACE.md,
+    borderTopLeftRadius: RADIUS.leadCard,
+    borderTopRightRadius: RADIUS.leadCard,
+    backgroundColor: colors.screen,
+  },
+}));

@@ -1,0 +1,65 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AppText } from '~/components/AppText';
+import { Badge } from '~/components/Badge';
+import { CurrentTimeText } from '~/components/CurrentTimeText';
+import { Footer } from '~/components/layout/Footer';
+import { Row } from '~/components/layout/Row';
+import { Sky } from '~/components/sky/Sky';
+import { getRingSettings, type SleepSession } from '~/domain/session/sleepSession';
+import { describeMove } from '~/features/alarm/alarmViewModel';
+import { SnoozeButton } from '~/features/session/SnoozeButton';
+import { StopButton } from '~/features/session/StopButton';
+import { HomeWeather } from '~/features/sky/HomeWeather';
+import { useCurrentSky } from '~/features/sky/useCurrentSky';
+import { useAppState } from '~/hooks/useRuntime';
+import { SESSION_TEXT } from '~/locale/session';
+import { FLEX } from '~/theme/flexStyles';
+import { SPACE } from '~/theme/tokens';
+import { ColorOverrideContext } from '~/theme/useColors';
+
+export function RingingScreen({ session }: { session: SleepSession }): ReactNode {
+  const { scene, contentColors, statusBarStyle } = useCurrentSky();
+  const isForeground = useAppState((state) => state.isForeground);
+  const label = useAppState(({ alarms }) => getRingSettings(session, alarms).label);
+  const move = session.occurrences.map(describeMove).at(-1);
+
+  return (
+    <View style={FLEX.fill}>
+      <StatusBar style={statusBarStyle} />
+      <Sky {...scene} isActive={isForeground} />
+      <SafeAreaView style={FLEX.fill}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <ColorOverrideContext value={contentColors}>
+            <AppText role="heading" variant="title" isCentered>
+              {label || SESSION_TEXT.greeting}
+            </AppText>
+            <CurrentTimeText />
+            <HomeWeather />
+          </ColorOverrideContext>
+          {move ? (
+            <Row>
+              <Badge tone="warning" icon="clock" label={move} variant="label" />
+            </Row>
+          ) : null}
+        </ScrollView>
+        <Footer>
+          <SnoozeButton />
+          <StopButton />
+        </Footer>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.md,
+  },
+});
