@@ -35,9 +35,9 @@ export class SimulatedPhone {
 
   /** Storage, notifications, brightness and volume outlive the process; audio does not. */
   killApp(): void {
-    const { alarmPlayer, ambientPlayer, previewPlayer, backgroundAudio, keepAwake } = this.devices;
+    const { backgroundAudio, keepAwake } = this.devices;
     this.appProcess.abort();
-    [alarmPlayer, ambientPlayer, previewPlayer].forEach((player) => player.stopPlayback());
+    this.devices.stopPlayers();
     void backgroundAudio.stopSession();
     void keepAwake.releaseLock();
   }

@@ -1,5 +1,6 @@
 import type { MicrophoneInput } from '~/domain/audio/types';
 import type { BackgroundAudio, BackgroundAudioOptions } from '~/services/audio';
+import { createEmitter, type Unsubscribe } from '~/services/subscription';
 
 export class FakeBackgroundAudio implements BackgroundAudio {
   readonly levelOffsetDb = 90;
@@ -7,18 +8,24 @@ export class FakeBackgroundAudio implements BackgroundAudio {
   isCapturing = false;
   /** True simulates a phone call, during which no input and no heartbeat arrives. */
   isInterrupted = false;
+  /** True simulates a revoked microphone permission. */
+  failsToCapture = false;
+  private readonly captureChanges = createEmitter();
 
   async startSession(options: BackgroundAudioOptions): Promise<void> {
     this.session = options;
+    this.isCapturing = false;
     await this.restartCapture();
   }
 
   async restartCapture(): Promise<void> {
-    this.isCapturing = Boolean(this.session?.onInput);
+    if (!this.session?.onInput) return;
+    await this.changeCapture(!this.failsToCapture);
+    if (this.failsToCapture) throw new Error('Capture failed because failsToCapture is true');
   }
 
-  async stopCapture(): Promise<void> {
-    this.isCapturing = false;
+  stopCapture(): Promise<void> {
+    return this.changeCapture(false);
   }
 
   async stopSession(): Promise<void> {
@@ -32,5 +39,17 @@ export class FakeBackgroundAudio implements BackgroundAudio {
 
   emitHeartbeat(): void {
     if (!this.isInterrupted) this.session?.onHeartbeat();
+  }
+
+  /** Reports each start and stop of capture, which on iOS stops every player. */
+  subscribeToCaptureChanges(listener: () => void): Unsubscribe {
+    return this.captureChanges.subscribe(listener);
+  }
+
+  private async changeCapture(isCapturing: boolean): Promise<void> {
+    this.isCapturing = isCapturing;
+    // The native change completes after the caller's synchronous code.
+    await Promise.resolve();
+    this.captureChanges.emit();
   }
 }

@@ -53,6 +53,12 @@ export class FakeDevices implements DeviceServices {
     this.permissions = new FakePermissions(permissionStatus);
     this.notifier = new FakeNotifier(clock, this.permissions);
     clock.subscribeToChanges(() => this.backgroundAudio.emitHeartbeat());
+    this.backgroundAudio.subscribeToCaptureChanges(() => this.stopPlayers());
+  }
+
+  stopPlayers(): void {
+    for (const player of [this.alarmPlayer, this.ambientPlayer, this.previewPlayer])
+      player.stopPlayback();
   }
 
   logError = (message: string, error: unknown): void => {

@@ -11,13 +11,15 @@ import type {
 
 export class FakeBrightness implements Brightness {
   level = 0.4;
+  /** True simulates iOS while the app is in the background. */
+  ignoresWrites = false;
 
   async getLevel(): Promise<number> {
     return this.level;
   }
 
   async setLevel(level: number): Promise<void> {
-    this.level = level;
+    if (!this.ignoresWrites) this.level = level;
   }
 
   restoreLevel(previousLevel: number): Promise<void> {
@@ -27,13 +29,15 @@ export class FakeBrightness implements Brightness {
 
 export class FakeSystemVolume implements SystemVolume {
   volume = 0.5;
+  /** True simulates iOS while the app is in the background. */
+  ignoresWrites = false;
 
   async getVolume(): Promise<number> {
     return this.volume;
   }
 
   async setVolume(volume: number): Promise<void> {
-    this.volume = volume;
+    if (!this.ignoresWrites) this.volume = volume;
   }
 }
 

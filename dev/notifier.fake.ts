@@ -20,6 +20,7 @@ export class FakeNotifier implements Notifier {
   displayedNotifications: FakeNotification[] = [];
   private readonly pendingById = new Map<string, FakeNotification>();
   private readonly taps = createEmitter<string>();
+  private readonly deliveryEvents = createEmitter<FakeNotification>();
   private readonly clock: FakeClock;
   private readonly permissions: FakePermissions;
 
@@ -58,6 +59,10 @@ export class FakeNotifier implements Notifier {
     return this.taps.subscribe(listener);
   }
 
+  subscribeToDeliveries(listener: (notification: FakeNotification) => void): Unsubscribe {
+    return this.deliveryEvents.subscribe(listener);
+  }
+
   tapNotification(id: string): void {
     this.displayedNotifications = this.displayedNotifications.filter((item) => item.id !== id);
     this.taps.emit(id);
@@ -77,6 +82,7 @@ export class FakeNotifier implements Notifier {
       if (this.permissions.statuses.notifications !== 'granted') continue;
       this.deliveries.push(notification);
       this.displayedNotifications.push(notification);
+      this.deliveryEvents.emit(notification);
     }
   }
 }

@@ -30,6 +30,7 @@ export function createAppRuntime(services: Services): AppRuntime | null {
   nightRepository.loadNextPage();
   const ticker = createTicker(services);
   ticker.subscribeToMinutes(records.flushQueue);
+  services.lifecycle.subscribeToState(records.flushQueue);
 
   const context = { services, store, nightRepository, ticker };
   const controllers = createControllers(context);

@@ -92,6 +92,7 @@ export function connectSystemEvents(
 
   return {
     async runBackgroundTask() {
+      ticker.signalTick();
       await runTasks({
         disableExpiredAlarms,
         checkIsPremium,

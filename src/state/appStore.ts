@@ -54,8 +54,7 @@ export function createAppStore(records: RecordStore): AppStore {
   return {
     ...store,
     commitState(changes) {
-      for (const { key, value } of listRecordChanges(changes, store.getState()))
-        records.writeRecord(key, value);
+      records.writeRecords(listRecordChanges(changes, store.getState()));
       setState(changes);
     },
     updateState(changes) {

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { DeviceServices } from '~/services/deviceServices';
 import { createEmitter, type Unsubscribe } from '~/services/subscription';
+import type { RecordChange } from './fields';
 
 const QUARANTINE_PREFIX = 'quarantine/';
 
@@ -18,6 +19,8 @@ export interface RecordStore {
   listKeys(prefix: string): string[];
   /** Throws a `StorageError` when the record cannot be stored. */
   writeRecord(key: string, value: unknown): void;
+  /** Like `writeRecord`, but a failure also reverts the earlier `changes`. */
+  writeRecords(changes: readonly RecordChange[]): void;
   /** Never throws: a failed write stays readable and waits, in order, for `flushQueue`. */
   queueRecord(key: string, value: unknown): void;
   flushQueue(): void;
@@ -53,6 +56,10 @@ export function createRecordStore({
     else storedKeys.add(key);
   }
 
+  function readJson(key: string): string | undefined {
+    return queuedJson.has(key) ? queuedJson.get(key) : storage.getString(key);
+  }
+
   function writeJson(key: string, json: string | undefined): void {
     try {
       if (json === undefined) storage.removeKey(key);
@@ -82,6 +89,20 @@ export function createRecordStore({
     flushQueue();
   }
 
+  function writeRecords(changes: readonly RecordChange[]): void {
+    const replacedJson = new Map<string, string | undefined>();
+    try {
+      for (const { key, value } of changes) {
+        const previousJson = readJson(key);
+        writeJson(key, JSON.stringify(value));
+        replacedJson.set(key, previousJson);
+      }
+    } catch (error) {
+      replacedJson.forEach((json, key) => queueJson(key, json));
+      throw error;
+    }
+  }
+
   function quarantineRecord(key: string, json: string): void {
     queueJson(`${QUARANTINE_PREFIX}${clock.getNow()}/${key}`, json);
     queueJson(key, undefined);
@@ -90,7 +111,7 @@ export function createRecordStore({
 
   return {
     readRecord(key, schema) {
-      const json = queuedJson.has(key) ? queuedJson.get(key) : storage.getString(key);
+      const json = readJson(key);
       if (json === undefined) return undefined;
       try {
         return schema.parse(JSON.parse(json));
@@ -102,6 +123,7 @@ export function createRecordStore({
     },
     listKeys,
     writeRecord: (key, value) => writeJson(key, JSON.stringify(value)),
+    writeRecords,
     queueRecord: (key, value) => queueJson(key, JSON.stringify(value)),
     flushQueue,
     clearAll() {

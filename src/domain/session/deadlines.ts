@@ -17,6 +17,12 @@ import {
 /** How long after its target a tap on an alarm's notification still opens the ringing screen. */
 export const LATE_TAP_LIMIT_MIN = 60;
 
+/** A process that was suspended until this long after a deadline no longer rings for it. */
+const LATE_RING_LIMIT_MIN = 60;
+
+/** A target that a change of time zone has skipped is announced until it is this old. */
+const SKIPPED_TARGET_LIMIT_MIN = 180;
+
 /** A killed session without an alarm resumes only this soon after its last sample. */
 const RESUME_WITHOUT_ALARM_LIMIT_MIN = 30;
 
@@ -40,6 +46,45 @@ export function findOverdueOccurrence(
   return occurrence && occurrence.targetAt <= now ? occurrence : null;
 }
 
+/** Returns the occurrence that still lies ahead in `previousTimeZone` but has passed at `time`. */
+export function findOccurrenceSkippedByTravel(
+  alarm: Alarm,
+  previousTimeZone: string,
+  time: CurrentTime,
+): Occurrence | null {
+  if (previousTimeZone === time.timeZone) return null;
+  const expected = findNextOccurrence([alarm], time.now, previousTimeZone);
+  const overdue = findOverdueOccurrence([alarm], time, SKIPPED_TARGET_LIMIT_MIN);
+  return expected && overdue && isSameOccurrence(expected, overdue) ? overdue : null;
+}
+
+/** Returns when a session that has not rung ends at the latest. */
+export function getLatestWakeAt(
+  { startedAt }: SleepSession,
+  alarms: readonly Alarm[],
+  timeZone: string,
+): number {
+  const targetAt = findFollowedOccurrence(alarms, startedAt, timeZone)?.targetAt ?? Infinity;
+  return Math.min(targetAt, startedAt + MAX_SESSION_MIN * MINUTE_MS);
+}
+
+function hasRung(session: SleepSession, occurrence: Occurrence): boolean {
+  return session.occurrences.some((rung) => isSameOccurrence(rung, occurrence));
+}
+
+/** Returns the rings of targets that travel has skipped, even to before the session's start. */
+export function listTravelEvents(
+  session: SleepSession,
+  alarms: readonly Alarm[],
+  previousTimeZone: string,
+  time: CurrentTime,
+): SessionEvent[] {
+  return alarms
+    .flatMap((alarm) => findOccurrenceSkippedByTravel(alarm, previousTimeZone, time) ?? [])
+    .filter((occurrence) => !hasRung(session, occurrence))
+    .map((occurrence) => ({ type: 'alarmDue', at: time.now, occurrence }));
+}
+
 function hasPassed(deadlineAt: number | null, now: number): boolean {
   return deadlineAt !== null && now >= deadlineAt;
 }
@@ -55,8 +100,7 @@ export function findDeadlineEvent(
   if (state === 'recording' && now >= sessionLimitAt) return { type: 'finish', at: sessionLimitAt };
 
   const occurrence = listNextOccurrences(alarms, startedAt, timeZone).find(
-    (next) =>
-      next.targetAt <= now && !session.occurrences.some((rung) => isSameOccurrence(rung, next)),
+    (next) => next.targetAt <= now && !hasRung(session, next),
   );
   if (occurrence) return { type: 'alarmDue', at: now, occurrence };
   if (state === 'ringing' && hasPassed(session.ringTimeoutAt, now))
@@ -64,6 +108,19 @@ export function findDeadlineEvent(
   if (state === 'snoozed' && hasPassed(session.snoozeEndAt, now))
     return { type: 'snoozeEnd', at: now };
   return null;
+}
+
+/** Returns true when the process has not run since `checkedAt` and a deadline is long past. */
+export function hasExpiredWhileSuspended(
+  session: SleepSession,
+  alarms: readonly Alarm[],
+  checkedAt: number,
+  { now, timeZone }: CurrentTime,
+): boolean {
+  const limitAt = now - LATE_RING_LIMIT_MIN * MINUTE_MS;
+  return (
+    checkedAt < limitAt && findDeadlineEvent(session, alarms, { now: limitAt, timeZone }) !== null
+  );
 }
 
 /** Returns the event that closes a session found at launch, or null when the session resumes. */
@@ -80,10 +137,9 @@ export function findRecoveryEvent(
     );
     return now < ringTimeoutAt ? null : { type: 'finish', at: session.wokeAt };
   }
-  const targetAt = findFollowedOccurrence(alarms, session.startedAt, timeZone)?.targetAt;
-  const resumeLimitAt = Math.min(
-    targetAt ?? lastSampleAt + RESUME_WITHOUT_ALARM_LIMIT_MIN * MINUTE_MS,
-    session.startedAt + MAX_SESSION_MIN * MINUTE_MS,
-  );
-  return now < resumeLimitAt ? null : { type: 'abort', at: lastSampleAt };
+  const isAbandoned =
+    !findFollowedOccurrence(alarms, session.startedAt, timeZone) &&
+    now >= lastSampleAt + RESUME_WITHOUT_ALARM_LIMIT_MIN * MINUTE_MS;
+  const canResume = !isAbandoned && now < getLatestWakeAt(session, alarms, timeZone);
+  return canResume ? null : { type: 'abort', at: lastSampleAt };
 }

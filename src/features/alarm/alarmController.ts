@@ -74,8 +74,10 @@ export function createAlarmController({ services, store }: ControllerContext): A
     },
     dismissMissedAlarm: () => store.updateState({ missedAlarm: null }),
     disableExpiredAlarms() {
-      const { alarms, session } = store.getState();
-      if (session || !alarms.some(isExpired)) return;
+      const { alarms, session, notificationTimeZone } = store.getState();
+      // An alarm that a change of time zone has skipped must get its notification first.
+      if (session || notificationTimeZone !== clock.getTimeZone()) return;
+      if (!alarms.some(isExpired)) return;
       store.updateState({
         alarms: alarms.map((alarm) => (isExpired(alarm) ? { ...alarm, enabled: false } : alarm)),
       });

@@ -4,18 +4,15 @@ import { getCurrentTime } from '~/services/clock';
 import { createTaskQueue } from '~/services/taskQueue';
 import type { AppState } from '~/state/appStore';
 import { selectEventPlans } from '~/state/selectors';
+import { createNotificationScheduler } from './notificationScheduler';
 import {
   getNotificationId,
-  isImmediateNotification,
   type NotificationPurpose,
   type PlannedNotification,
 } from './plannedNotification';
 import { type NotificationInput, planNotifications } from './planNotifications';
 
-/** Marks a notification that may or may not have reached the system. */
-const UNCONFIRMED_CONTENT = '';
-
-/** The only caller of `Notifier.schedule` and `Notifier.cancel`. It follows the store by itself. */
+/** Keeps the system's notifications equal to the plan. It follows the store by itself. */
 export interface NotificationController {
   /** Applies the difference between the planned and the scheduled notifications. Never rejects. */
   syncNotifications(): Promise<void>;
@@ -24,18 +21,15 @@ export interface NotificationController {
 }
 
 function selectNotificationInput(state: AppState): NotificationInput {
-  const { alarms, session, missedAlarm, settings } = state;
+  const { alarms, session, missedAlarm, notificationTimeZone, settings } = state;
   return {
     alarms,
     session,
     missedAlarm,
+    notificationTimeZone,
     plans: selectEventPlans(state),
     departureReminder: settings.departureReminder,
   };
-}
-
-function serializeContent({ title, body, options }: PlannedNotification): string {
-  return JSON.stringify([title, body, options]);
 }
 
 function assignNotificationIds(alarm: Alarm, upcoming: readonly PlannedNotification[]): Alarm {
@@ -52,17 +46,11 @@ function assignNotificationIds(alarm: Alarm, upcoming: readonly PlannedNotificat
   return isUnchanged ? alarm : { ...alarm, backupNotifId, reminderNotifId };
 }
 
-export function createNotificationController({
-  services,
-  store,
-  ticker,
-}: ControllerContext): NotificationController {
+export function createNotificationController(context: ControllerContext): NotificationController {
+  const { services, store, ticker } = context;
   const { notifier, clock, logError } = services;
   const enqueueTask = createTaskQueue();
-
-  function storeScheduled(contentById: ReadonlyMap<string, string>): void {
-    store.updateState({ scheduledNotifications: Object.fromEntries(contentById) });
-  }
+  const scheduleNotifications = createNotificationScheduler(context);
 
   function storeNotificationIds(upcoming: readonly PlannedNotification[]): void {
     const previousAlarms = store.getState().alarms;
@@ -75,36 +63,9 @@ export function createNotificationController({
     const isPermitted = (await notifier.permission()) === 'granted';
     const time = getCurrentTime(clock);
     const planned = planNotifications(selectNotificationInput(store.getState()), time);
-    const plannedById = new Map(
-      planned.map((notification) => [getNotificationId(notification), notification]),
-    );
-    const contentById = new Map(Object.entries(store.getState().scheduledNotifications));
-
-    const obsoleteIds = [...contentById.keys()].filter((id) => !plannedById.has(id));
-    const additions = [...(isPermitted ? plannedById : [])].filter(([id, notification]) =>
-      notification.at > time.now
-        ? repeatsUnchanged || contentById.get(id) !== serializeContent(notification)
-        : isImmediateNotification(notification) && !contentById.get(id),
-    );
     storeNotificationIds(planned.filter(({ at }) => at > time.now));
-    if (obsoleteIds.length + additions.length === 0) return;
-
-    // The IDs are stored before scheduling, so that a kill leaves no notification untracked.
-    additions.forEach(([id]) => contentById.set(id, UNCONFIRMED_CONTENT));
-    storeScheduled(contentById);
-    try {
-      for (const id of obsoleteIds) {
-        await notifier.cancel(id);
-        contentById.delete(id);
-      }
-      for (const [id, notification] of additions) {
-        const { at, title, body, options } = notification;
-        await notifier.schedule(id, new Date(at), title, body, options);
-        contentById.set(id, serializeContent(notification));
-      }
-    } finally {
-      storeScheduled(contentById);
-    }
+    await scheduleNotifications(planned, { now: time.now, isPermitted, repeatsUnchanged });
+    store.updateState({ notificationTimeZone: time.timeZone });
   }
 
   async function runSync(repeatsUnchanged: boolean): Promise<void> {

@@ -1,11 +1,8 @@
 import { type Alarm, isOneTimeAlarm } from '~/domain/alarm/alarm';
 import { isSameOccurrence, iterateOccurrences, type Occurrence } from '~/domain/alarm/occurrence';
 import type { EventPlan } from '~/domain/departure/eventPlan';
-import {
-  MAX_SESSION_MIN,
-  RING_TIMEOUT_MIN,
-  type SleepSession,
-} from '~/domain/session/sleepSession';
+import { findOccurrenceSkippedByTravel, getLatestWakeAt } from '~/domain/session/deadlines';
+import { RING_TIMEOUT_MIN, type SleepSession } from '~/domain/session/sleepSession';
 import { MINUTE_MS } from '~/domain/time/units';
 import type { CurrentTime } from '~/domain/time/zonedTime';
 import { NOTIFICATION_TEXT } from '~/locale/notifications';
@@ -23,7 +20,10 @@ import { type PlannedNotification, sortByTime } from './plannedNotification';
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 export const MAX_PENDING_NOTIFICATION_COUNT = 60;
 
-export interface NotificationInput extends Pick<AppState, 'alarms' | 'session' | 'missedAlarm'> {
+export interface NotificationInput extends Pick<
+  AppState,
+  'alarms' | 'session' | 'missedAlarm' | 'notificationTimeZone'
+> {
   plans: readonly EventPlan[];
   departureReminder: boolean;
 }
@@ -42,7 +42,7 @@ function isReplacedBySnooze(occurrence: Occurrence, session: SleepSession | null
 
 function planAlarmNotifications(
   alarm: Alarm,
-  session: SleepSession | null,
+  { alarms, session }: NotificationInput,
   { now, timeZone }: CurrentTime,
 ): AlarmNotifications {
   // An unanswered occurrence stays planned after its target, so that its repeats are delivered.
@@ -56,9 +56,8 @@ function planAlarmNotifications(
   const repeats = [...overdueBackups, ...required].flatMap(buildRepeats);
 
   // A reminder must not disturb a user who is already in bed.
-  const remindersStartAt = session
-    ? session.startedAt + MAX_SESSION_MIN * MINUTE_MS
-    : now - MINUTE_MS;
+  const wakeAt = session?.state === 'recording' ? getLatestWakeAt(session, alarms, timeZone) : 0;
+  const remindersStartAt = Math.max(wakeAt, now - MINUTE_MS);
   const reminders = (alarm.bedtimeReminder ? occurrences : [])
     .map((occurrence) => buildBedtimeReminder(occurrence, timeZone))
     .filter(({ at }) => at > remindersStartAt);
@@ -66,6 +65,18 @@ function planAlarmNotifications(
     required,
     optional: [...overdueBackups, ...repeats, ...futureBackups.slice(1), ...reminders],
   };
+}
+
+/** Replaces a pending backup whose wall time a change of time zone has skipped. */
+function listLateBackups(
+  { alarms, notificationTimeZone }: NotificationInput,
+  time: CurrentTime,
+): PlannedNotification[] {
+  if (!notificationTimeZone) return [];
+  return alarms.flatMap((alarm) => {
+    const occurrence = findOccurrenceSkippedByTravel(alarm, notificationTimeZone, time);
+    return occurrence ? { ...buildBackup(alarm, occurrence, time.timeZone), purpose: 'late' } : [];
+  });
 }
 
 /** Backups are replenished only while the app runs, so the last one asks the user to open it. */
@@ -90,8 +101,9 @@ export function planNotifications(
   time: CurrentTime,
 ): PlannedNotification[] {
   const { alarms, session, missedAlarm, plans } = input;
-  const alarmNotifications = alarms.map((alarm) => planAlarmNotifications(alarm, session, time));
+  const alarmNotifications = alarms.map((alarm) => planAlarmNotifications(alarm, input, time));
   const required = [
+    ...listLateBackups(input, time),
     ...(session ? listSessionBackups(session, alarms, time.timeZone) : []),
     ...sortByTime(alarmNotifications.flatMap((notifications) => notifications.required)),
     ...(missedAlarm ? [buildMissedAlarmNotification(missedAlarm, time.timeZone)] : []),
@@ -101,8 +113,9 @@ export function planNotifications(
     ...alarmNotifications.flatMap((notifications) => notifications.optional),
     ...(input.departureReminder ? listDepartureReminders(plans, time) : []),
   ]);
-  return [
-    ...required,
-    ...markLastBackup(optional.slice(0, MAX_PENDING_NOTIFICATION_COUNT - required.length), alarms),
-  ];
+  const due = optional.filter(({ at }) => at <= time.now);
+  const upcoming = optional
+    .filter(({ at }) => at > time.now)
+    .slice(0, MAX_PENDING_NOTIFICATION_COUNT - required.length);
+  return [...required, ...due, ...markLastBackup(upcoming, alarms)];
 }

@@ -1,7 +1,7 @@
 import type { NotificationOptions } from '~/services/notifier';
 
 export type NotificationPurpose =
-  'backup' | 'snooze' | 'stall' | 'missed' | 'bedtime' | 'leave' | 'traffic';
+  'backup' | 'late' | 'snooze' | 'stall' | 'missed' | 'bedtime' | 'leave' | 'traffic';
 
 export interface PlannedNotification {
   purpose: NotificationPurpose;
@@ -14,7 +14,7 @@ export interface PlannedNotification {
 }
 
 /** These report something that has just happened, so their `at` is already in the past. */
-const IMMEDIATE_PURPOSES: NotificationPurpose[] = ['stall', 'missed', 'traffic'];
+const IMMEDIATE_PURPOSES: NotificationPurpose[] = ['late', 'stall', 'missed', 'traffic'];
 
 export function isImmediateNotification({ purpose }: PlannedNotification): boolean {
   return IMMEDIATE_PURPOSES.includes(purpose);

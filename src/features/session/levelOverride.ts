@@ -19,11 +19,11 @@ export function createLevelOverride(
   }
 
   async function restoreLevel(): Promise<void> {
-    const previousLevel = store.getState()[fieldName];
+    const { [fieldName]: previousLevel, isForeground } = store.getState();
     if (previousLevel === null) return;
     await control.restoreLevel(previousLevel);
     // iOS may ignore a write from the background, so it is repeated until one in the foreground.
-    if (store.getState().isForeground) store.updateState({ [fieldName]: null });
+    if (isForeground) store.updateState({ [fieldName]: null });
   }
 
   return (level) => {

@@ -3,9 +3,14 @@ import type { DetectedSound, MicrophoneInput } from '~/domain/audio/types';
 import { encodeWav } from '~/domain/audio/wav';
 import { buildClipFileName, shouldKeepClip } from '~/domain/sleep/clips';
 import { createLevelAverager } from '~/domain/sleep/levelAverager';
-import { getMinuteIndex, type Recording, type SoundEvent } from '~/domain/sleep/recording';
+import {
+  getLastSampleAt,
+  getMinuteIndex,
+  type Recording,
+  type SoundEvent,
+} from '~/domain/sleep/recording';
 import type { SoundId } from '~/domain/sound/catalog';
-import { SECOND_MS } from '~/domain/time/units';
+import { MINUTE_MS, SECOND_MS } from '~/domain/time/units';
 import type { ControllerContext } from '~/features/controllerContext';
 
 /** Turns microphone input into the samples, events and clips of one recording. */
@@ -28,13 +33,21 @@ export function createNightRecorder(
   const detector = createSoundDetector({ levelOffsetDb: services.backgroundAudio.levelOffsetDb });
   const levelAverager = createLevelAverager(storedRecording.samples);
   // A snore episode is reported again as it grows, and then replaces its earlier report.
-  const eventsBySound = new Map<string, SoundEvent>();
+  const eventsBySound = new Map(storedRecording.events.map((event) => [event.id, event]));
+  let { startedAt } = storedRecording;
   let lastSignalAt = clock.getNow();
-  let lastInputAt = clock.getNow();
+  let lastInputAt = Math.max(startedAt, getLastSampleAt(storedRecording) - MINUTE_MS);
 
   function getRecording(): Recording {
-    const events = [...storedRecording.events, ...eventsBySound.values()];
-    return { ...storedRecording, samples: levelAverager.listSamples(), events };
+    const events = [...eventsBySound.values()];
+    return { ...storedRecording, startedAt, samples: levelAverager.listSamples(), events };
+  }
+
+  /** Moves the recording with a clock that was set back, so that no minute is recorded twice. */
+  function shiftRecording(offsetMs: number): void {
+    startedAt += offsetMs;
+    for (const [key, event] of eventsBySound)
+      eventsBySound.set(key, { ...event, at: event.at + offsetMs });
   }
 
   function saveClip(sound: DetectedSound, event: SoundEvent): string | null {
@@ -66,16 +79,15 @@ export function createNightRecorder(
 
   return {
     processInput(input) {
-      lastInputAt = clock.getNow();
+      const now = clock.getNow();
       const { levelDb, durationSec, sounds } = detector.processInput(input);
+      const durationMs = Math.round(durationSec * SECOND_MS);
+      if (now < lastInputAt) shiftRecording(now - durationMs - lastInputAt);
+      lastInputAt = now;
       if (levelDb !== null) {
-        lastSignalAt = lastInputAt;
-        const inputMiddleAt = lastInputAt - (durationSec * SECOND_MS) / 2;
-        levelAverager.addLevel(
-          getMinuteIndex(storedRecording, inputMiddleAt),
-          levelDb,
-          durationSec,
-        );
+        lastSignalAt = now;
+        const minuteIndex = getMinuteIndex({ startedAt }, now - durationMs / 2);
+        levelAverager.addLevel(minuteIndex, levelDb, durationSec);
       }
       sounds.forEach(recordSound);
     },

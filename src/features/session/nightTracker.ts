@@ -31,6 +31,29 @@ export function createNightTracker(context: ControllerContext): NightTracker {
     );
   }
 
+  /** A failure of the analysis must not prevent the ring. */
+  function runIsolated(operationName: string, operation: () => void): void {
+    try {
+      operation();
+    } catch (error) {
+      logError(`${operationName} failed`, error);
+    }
+  }
+
+  function saveReport(session: SleepSession): void {
+    const recording = getRecording(session);
+    nightRepository.saveRecording(recording);
+    nightRepository.saveNight(
+      summarizeNight({
+        // The recording's start follows a clock that was set back.
+        session: { ...session, startedAt: recording.startedAt },
+        recording,
+        goalMin: store.getState().settings.sleepGoalMin,
+        timeZone: clock.getTimeZone(),
+      }),
+    );
+  }
+
   function updateStallStatus(): void {
     const isMicrophoneStalled =
       recorder !== null &&
@@ -54,26 +77,15 @@ export function createNightTracker(context: ControllerContext): NightTracker {
       nightRepository.saveRecording(recording);
       recorder = createNightRecorder(context, recording);
     },
-    processInput(input) {
-      // A detector failure costs this input only; the alarm still rings at its target.
-      try {
-        recorder?.processInput(input);
-      } catch (error) {
-        logError('Failed to process microphone input', error);
-      }
-    },
+    processInput: (input) => runIsolated('processInput', () => recorder?.processInput(input)),
     isEasyWakeMoment: () =>
       recorder !== null && isEasyWakeMoment(recorder.getRecording(), clock.getNow()),
     getLastSampleAt: (session) => Math.min(clock.getNow(), getLastSampleAt(getRecording(session))),
     finishTracking(session) {
-      recorder?.flushSounds();
-      const recording = getRecording(session);
+      runIsolated('flushSounds', () => recorder?.flushSounds());
+      runIsolated('saveReport', () => saveReport(session));
       recorder = null;
-      const goalMin = store.getState().settings.sleepGoalMin;
-      nightRepository.saveRecording(recording);
-      nightRepository.saveNight(
-        summarizeNight({ session, recording, goalMin, timeZone: clock.getTimeZone() }),
-      );
+      updateStallStatus();
     },
   };
 }

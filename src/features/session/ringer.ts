@@ -7,6 +7,7 @@ import { createLevelOverride } from './levelOverride';
 
 const STALL_TIMEOUT_MS = 3000;
 const VIBRATION_INTERVAL_MS = 2000;
+const MIN_AUDIBLE_VOLUME = 0.1;
 
 export interface RingOptions extends Pick<AlarmSettings, 'soundId' | 'volume' | 'vibrates'> {
   fadesIn: boolean;
@@ -16,8 +17,11 @@ export interface RingOptions extends Pick<AlarmSettings, 'soundId' | 'volume' | 
 export interface Ringer {
   startRing(options: RingOptions): void;
   stopRing(): void;
+  /** Restarts the player after a change of audio session, without repeating the fade-in. */
+  resumePlayback(): void;
   /** Sets or restores the system volume again, which iOS allows only in the foreground. */
   reapplyVolume(): void;
+  /** Reports playback that does not progress, or that the system volume makes inaudible. */
   subscribeToStalls(listener: () => void): Unsubscribe;
 }
 
@@ -26,6 +30,7 @@ interface ActiveRing extends RingOptions {
   positionSec: number;
   progressedAt: number;
   vibratedAt: number;
+  isVolumeChecked: boolean;
 }
 
 export function createRinger(context: ControllerContext): Ringer {
@@ -60,7 +65,15 @@ export function createRinger(context: ControllerContext): Ringer {
     }
   }
 
+  /** iOS may refuse to raise the volume of a locked phone. */
+  async function checkVolume(ring: ActiveRing): Promise<void> {
+    ring.isVolumeChecked = true;
+    if ((await systemVolume.getVolume()) < MIN_AUDIBLE_VOLUME) stalls.emit();
+  }
+
   function continueRing(ring: ActiveRing): void {
+    if (!ring.isVolumeChecked && getElapsedMs(ring.startedAt) >= STALL_TIMEOUT_MS)
+      checkVolume(ring).catch((error) => logError('Failed to read the system volume', error));
     if (ring.vibrates && getElapsedMs(ring.vibratedAt) >= VIBRATION_INTERVAL_MS) {
       ring.vibratedAt = clock.getNow();
       haptics.playAlarmPulse();
@@ -87,7 +100,14 @@ export function createRinger(context: ControllerContext): Ringer {
   return {
     startRing(options) {
       const now = clock.getNow();
-      activeRing = { ...options, startedAt: now, positionSec: 0, progressedAt: now, vibratedAt: 0 };
+      activeRing = {
+        ...options,
+        startedAt: now,
+        positionSec: 0,
+        progressedAt: now,
+        vibratedAt: 0,
+        isVolumeChecked: false,
+      };
       reapplyVolume();
       startPlayback(activeRing);
       continueRing(activeRing);
@@ -96,6 +116,9 @@ export function createRinger(context: ControllerContext): Ringer {
       activeRing = null;
       alarmPlayer.stopPlayback();
       reapplyVolume();
+    },
+    resumePlayback() {
+      if (activeRing) startPlayback(activeRing);
     },
     reapplyVolume,
     subscribeToStalls: stalls.subscribe,

@@ -5,7 +5,9 @@ import {
   findFollowedOccurrence,
   findOverdueOccurrence,
   findRecoveryEvent,
+  hasExpiredWhileSuspended,
   LATE_TAP_LIMIT_MIN,
+  listTravelEvents,
 } from '~/domain/session/deadlines';
 import {
   createSleepSession,
@@ -62,10 +64,12 @@ export function createSessionController(
       tracker.processInput(input);
       ticker.signalTick();
     },
+    onPlaybackStall: () => dispatchEvent({ type: 'playbackStall', at: clock.getNow() }),
   });
   // Audio starts only in the foreground, so a background launch leaves a stored session untouched.
   let hasBeenInForeground = false;
   let hasPendingAlarmTap = false;
+  let lastCheck = { ...getCurrentTime(clock), isForeground: false };
 
   function activateSession(session: SleepSession): void {
     previewController.stopPreview();
@@ -93,6 +97,7 @@ export function createSessionController(
     const session = reduceSleepSession(previousSession, event);
     if (session === previousSession) return;
 
+    previewController.stopPreview();
     if (session.usesMicrophone && previousSession.state === 'recording')
       tracker.finishTracking(session);
     if (session.endedAt === null) store.updateState({ session });
@@ -117,31 +122,53 @@ export function createSessionController(
     activateSession(reduceSleepSession(session, { type: 'alarmDue', at: time.now, occurrence }));
   }
 
-  function checkDeadlines(): void {
-    const { session, alarms, isForeground } = store.getState();
-    if (session && hasBeenInForeground) {
-      const event =
-        findDeadlineEvent(session, alarms, getCurrentTime(clock)) ?? findEarlyWakeEvent(session);
-      if (event) dispatchEvent(event);
-    }
-    if (!session && isForeground)
-      ringOverdueAlarm(hasPendingAlarmTap ? LATE_TAP_LIMIT_MIN : RING_TIMEOUT_MIN);
-    if (isForeground) hasPendingAlarmTap = false;
-  }
-
-  function recoverStoredSession(): void {
+  /** Dispatches every due event, so that one Stop dismisses all alarms that are due together. */
+  function dispatchDueEvents(): void {
     const { session, alarms } = store.getState();
     if (!session) return;
-    const event = findRecoveryEvent(
-      session,
-      alarms,
-      tracker.getLastSampleAt(session),
-      getCurrentTime(clock),
-    );
-    if (!event) return activateSession(session);
+    const event =
+      findDeadlineEvent(session, alarms, getCurrentTime(clock)) ?? findEarlyWakeEvent(session);
+    if (event) dispatchEvent(event);
+    if (store.getState().session !== session) dispatchDueEvents();
+  }
+
+  /** Closes a session that a kill or a suspension has interrupted for too long. */
+  function closeExpiredSession(): void {
+    const { session, alarms } = store.getState();
+    if (!session) return;
+    const lastSampleAt = tracker.getLastSampleAt(session);
+    const event = findRecoveryEvent(session, alarms, lastSampleAt, getCurrentTime(clock));
+    if (!event) return;
     // The user has not stopped this ring, so a tap on its notification must still open it.
     store.updateState({ session: { ...session, occurrences: [] } });
     dispatchEvent(event);
+  }
+
+  function resumeStoredSession(): void {
+    closeExpiredSession();
+    const { session } = store.getState();
+    if (session) activateSession(session);
+  }
+
+  /** Handles a suspension or a change of time zone since `lastCheck`. */
+  function handleTimeJump(): void {
+    const { session, alarms } = store.getState();
+    if (!session) return;
+    const time = getCurrentTime(clock);
+    if (!lastCheck.isForeground && hasExpiredWhileSuspended(session, alarms, lastCheck.now, time))
+      closeExpiredSession();
+    else listTravelEvents(session, alarms, lastCheck.timeZone, time).forEach(dispatchEvent);
+  }
+
+  function checkDeadlines(): void {
+    if (!hasBeenInForeground) return;
+    const { isForeground } = store.getState();
+    handleTimeJump();
+    lastCheck = { ...getCurrentTime(clock), isForeground };
+    if (isForeground && !store.getState().session)
+      ringOverdueAlarm(hasPendingAlarmTap ? LATE_TAP_LIMIT_MIN : RING_TIMEOUT_MIN);
+    if (isForeground) hasPendingAlarmTap = false;
+    dispatchDueEvents();
   }
 
   ticker.subscribeToSeconds(checkDeadlines);
@@ -164,7 +191,7 @@ export function createSessionController(
     handleLifecycleChange() {
       if (store.getState().isForeground && !hasBeenInForeground) {
         hasBeenInForeground = true;
-        recoverStoredSession();
+        resumeStoredSession();
       }
       checkDeadlines();
       devices.applyLifecycleChange();

@@ -42,6 +42,7 @@ export function createAmbientController(
       ambientPlayer.startPlayback({ soundId }, { volume: getVolume(), isLooping: true });
     } catch (error) {
       logError(`Failed to play the ambient sound ${soundId}`, error);
+      stopAmbientSound();
     }
   }
 

@@ -6,7 +6,7 @@ import type { PlaybackSource } from '~/services/audio';
 
 const TEST_RING_DURATION_MS = 6000;
 
-/** Plays one sound, clip or test ring at a time, outside a session. */
+/** Plays one sound, clip or test ring at a time. A session's ring stops it. */
 export interface PreviewController {
   playSound(soundId: SoundId): void;
   playClip(fileName: string): void;
@@ -43,6 +43,8 @@ export function createPreviewController(
     playSound: (soundId) => startPreview(soundId, { soundId }),
     playClip: (fileName) => startPreview(fileName, { uri: clipStore.getClipUri(fileName) }),
     playTestRing(settings) {
+      // The end of the test would silence the real ring.
+      if (store.getState().session?.state === 'ringing') return;
       stopPreview();
       testRingEndAt = clock.getNow() + TEST_RING_DURATION_MS;
       ringer.startRing({ ...settings, fadesIn: false });

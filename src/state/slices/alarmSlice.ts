@@ -4,6 +4,9 @@ import { defineCollectionField, defineRecordField, defineTransientField } from '
 
 const missedAlarmSchema = z.object({ targetAt: z.number(), endedAt: z.number() });
 
+/** `Intl` throws for an unknown zone, which quarantines the record. */
+const timeZoneSchema = z.string().refine((timeZone) => Intl.DateTimeFormat('en-US', { timeZone }));
+
 export const ALARM_SLICE = {
   alarms: defineCollectionField('alarm/', alarmSchema),
   missedAlarm: defineRecordField('missedAlarm', missedAlarmSchema.nullable(), null),
@@ -13,5 +16,7 @@ export const ALARM_SLICE = {
     z.record(z.string(), z.string()),
     {},
   ),
+  /** The time zone of `scheduledNotifications`; null before the first synchronisation. */
+  notificationTimeZone: defineRecordField('notificationTimeZone', timeZoneSchema.nullable(), null),
   hasNotificationFailure: defineTransientField(false),
 };
