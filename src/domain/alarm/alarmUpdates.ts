@@ -1,8 +1,8 @@
-import { addLocalDays, type LocalDate } from '~/domain/time/localDate';
+import { addLocalDays, type LocalDate, matchesRecurrence } from '~/domain/time/localDate';
 import type { WallTime } from '~/domain/time/wallTime';
 import { type CurrentTime, getTimestamp, getToday } from '~/domain/time/zonedTime';
 import { type Alarm, type AlarmSettings, alarmSettingsSchema, isOneTimeAlarm } from './alarm';
-import { findNextOccurrence } from './occurrence';
+import { findNextOccurrence, getFirstUndismissedDate } from './occurrence';
 
 function getNextDateOfTime(targetTime: WallTime, time: CurrentTime): LocalDate {
   const today = getToday(time);
@@ -27,14 +27,10 @@ export function editAlarm(alarm: Alarm, changes: Partial<AlarmSettings>, time: C
   if (editedAlarm.targetTime !== alarm.targetTime) return editedAlarm;
   return {
     ...editedAlarm,
-    earliestDate: getLaterDate(alarm.earliestDate, editedAlarm.earliestDate),
+    earliestDate: getFirstUndismissedDate(alarm, editedAlarm.earliestDate),
     skippedDate: isOneTimeAlarm(editedAlarm) ? null : alarm.skippedDate,
     adjustment: alarm.adjustment,
   };
-}
-
-function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
-  return left > right ? left : right;
 }
 
 export function dismissOccurrence(alarm: Alarm, date: LocalDate): Alarm {
@@ -56,5 +52,6 @@ export function skipNextOccurrence(alarm: Alarm, time: CurrentTime): Alarm {
 /** Returns the skipped date while the skipped ring still lies ahead. */
 export function getPendingSkipDate(alarm: Alarm, { now, timeZone }: CurrentTime): LocalDate | null {
   const { skippedDate, targetTime } = alarm;
-  return skippedDate && getTimestamp(skippedDate, targetTime, timeZone) > now ? skippedDate : null;
+  if (skippedDate === null || !matchesRecurrence(skippedDate, alarm)) return null;
+  return getTimestamp(skippedDate, targetTime, timeZone) > now ? skippedDate : null;
 }

@@ -46,18 +46,22 @@ function buildOccurrence(alarm: Alarm, date: LocalDate, timeZone: string): Occur
   };
 }
 
+/** Returns the later of `startDate` and `earliestDate`. */
+export function getFirstUndismissedDate({ earliestDate }: Alarm, startDate: LocalDate): LocalDate {
+  // A more distant `earliestDate` was stored under a wrong clock and must not silence the alarm.
+  const isValid = earliestDate <= addLocalDays(startDate, MAX_EARLIEST_DATE_LEAD_DAYS);
+  return isValid && earliestDate > startDate ? earliestDate : startDate;
+}
+
 function* iterateRingDates(alarm: Alarm, startDate: LocalDate): Generator<LocalDate> {
   if (isOneTimeAlarm(alarm)) {
     yield alarm.earliestDate;
     return;
   }
-  // A more distant `earliestDate` was stored under a wrong clock and must not silence the alarm.
-  const isEarliestDateValid =
-    alarm.earliestDate <= addLocalDays(startDate, MAX_EARLIEST_DATE_LEAD_DAYS);
+  const firstDate = getFirstUndismissedDate(alarm, startDate);
   for (let dayOffset = 0; dayOffset <= SEARCH_HORIZON_DAYS; dayOffset++) {
-    const date = addLocalDays(startDate, dayOffset);
-    const isDismissed = isEarliestDateValid && date < alarm.earliestDate;
-    if (!isDismissed && date !== alarm.skippedDate && matchesRecurrence(date, alarm)) yield date;
+    const date = addLocalDays(firstDate, dayOffset);
+    if (date !== alarm.skippedDate && matchesRecurrence(date, alarm)) yield date;
   }
 }
 

@@ -24,14 +24,21 @@ export type EventKind = (typeof EVENT_KINDS)[number];
 const MEETING_URL_PATTERN =
   /zoom\.(us|com)\/|meet\.google\.com|teams\.(microsoft|live)\.com|webex\.com|whereby\.com/;
 const ONLINE_WORD_PATTERN =
-  /オンライン|リモート|テレワーク|在宅勤務|ウェビナー|(web|ウェブ|ビデオ|電話)(会議|面接|面談)/;
+  /オンライン|リモート|テレワーク|在宅勤務|ウェビナー|(web|ウェブ|ビデオ|電話) ?(会議|面接|面談|ミーティング|mtg)/;
+/** These words also occur in place names, so they count only alone or in brackets. */
+const ONLINE_LABEL_PATTERN = /(^|[(【[])(web|ウェブ|電話|在宅)($|[)】\]])/;
 const MEETING_SERVICE_PATTERN = /(?<![a-z])(zoom|teams|google ?meet|webex|skype|online)(?![a-z])/;
+
+const ONLINE_PATTERNS = [
+  MEETING_URL_PATTERN,
+  ONLINE_WORD_PATTERN,
+  ONLINE_LABEL_PATTERN,
+  MEETING_SERVICE_PATTERN,
+];
 
 function mentionsOnlineMeeting(text: string): boolean {
   const normalizedText = normalizePlaceText(text);
-  return [MEETING_URL_PATTERN, ONLINE_WORD_PATTERN, MEETING_SERVICE_PATTERN].some((pattern) =>
-    pattern.test(normalizedText),
-  );
+  return ONLINE_PATTERNS.some((pattern) => pattern.test(normalizedText));
 }
 
 /** A location takes precedence, because calendars add meeting links to in-person events too. */

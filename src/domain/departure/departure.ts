@@ -38,9 +38,7 @@ export function buildRoute(
 ): Route | null {
   const { endpoint, ownTravelMin } = destination;
   const originEndpoint = origin?.endpoint ?? null;
-  const key = [getEndpointKey(originEndpoint), getEndpointKey(endpoint), mode, ownTravelMin].join(
-    '/',
-  );
+  const key = [getEndpointKey(originEndpoint), getEndpointKey(endpoint), mode].join('/');
   // Own minutes are measured from home; from elsewhere they apply only if no estimate is possible.
   const needsEstimate = ownTravelMin === null || origin?.source !== 'home';
   if (needsEstimate && originEndpoint && endpoint) {
@@ -48,7 +46,13 @@ export function buildRoute(
   }
   return ownTravelMin === null
     ? null
-    : { key, mode, ownTravelMin, origin: originEndpoint, destination: endpoint };
+    : {
+        key: `${key}/${ownTravelMin}`,
+        mode,
+        ownTravelMin,
+        origin: originEndpoint,
+        destination: endpoint,
+      };
 }
 
 function calculateTravelTime(route: Route, estimate: Estimate | null): TravelTime | null {

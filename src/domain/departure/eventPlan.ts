@@ -115,12 +115,14 @@ export function buildEventPlans(records: readonly PlanRecord[], context: PlanCon
     });
 }
 
-/** Returns the earliest departure among the events that start after `afterAt`. */
+/** Returns the earliest departure among the events that start after `afterAt` and need travel. */
 export function findFirstDeparture(
   plans: readonly EventPlan[],
   afterAt: number,
 ): PlanWithDeparture | null {
-  const upcomingPlans = plans.filter(hasDeparture).filter((plan) => plan.event.startAt > afterAt);
+  const upcomingPlans = plans
+    .filter(hasDeparture)
+    .filter(({ event, departure }) => event.startAt > afterAt && departure.travelMin > 0);
   return (
     upcomingPlans.sort((left, right) => left.departure.leaveBy - right.departure.leaveBy).at(0) ??
     null

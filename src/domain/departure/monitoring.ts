@@ -11,8 +11,11 @@ export function isInRecheckWindow(deadlineAt: number, now: number): boolean {
   return now >= deadlineAt - RECHECK_LEAD_HOURS * HOUR_MS && now < deadlineAt;
 }
 
+/** A lookup also counts as outdated when the clock has since been set back by the interval. */
 export function isLookupOutdated({ lastLookup }: EventPlan, now: number): boolean {
-  return !lastLookup || Math.round((now - lastLookup.at) / MINUTE_MS) >= RECHECK_INTERVAL_MIN;
+  return (
+    !lastLookup || Math.round(Math.abs(now - lastLookup.at) / MINUTE_MS) >= RECHECK_INTERVAL_MIN
+  );
 }
 
 function buildAnnouncement({ route, bufferMin, departure }: PlanWithDeparture): Announcement {

@@ -28,11 +28,11 @@ export function normalizePlaceText(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
 }
 
-/** Matches "本社" and "本社 3F", but not "本社工場". */
+/** Matches "本社", "本社 会議室" and "本社3F", but not "本社工場". */
 export function startsWithPlaceName(locationText: string, placeName: string): boolean {
   const text = normalizePlaceText(locationText);
   const name = normalizePlaceText(placeName);
-  return text.startsWith(name) && /^($|[ ,、(/・])/.test(text.slice(name.length));
+  return text.startsWith(name) && /^($|[ ,、(/・]|b?\d+[f階])/.test(text.slice(name.length));
 }
 
 /** Returns the saved place with the longest name that starts `locationText`. */

@@ -12,7 +12,8 @@ export interface LevelAverager {
 
 export function createLevelAverager(storedSamples: readonly LevelSample[]): LevelAverager {
   const completedSamples = [...storedSamples];
-  let minute = { index: storedSamples.at(-1)?.minuteIndex ?? 0, energy: 0, durationSec: 0 };
+  const firstNewMinuteIndex = (storedSamples.at(-1)?.minuteIndex ?? -1) + 1;
+  let minute = { index: firstNewMinuteIndex, energy: 0, durationSec: 0 };
 
   function buildRunningSample(): LevelSample {
     const avgDb = 10 * Math.log10(minute.energy / minute.durationSec);
@@ -21,6 +22,7 @@ export function createLevelAverager(storedSamples: readonly LevelSample[]): Leve
 
   return {
     addLevel(minuteIndex, levelDb, durationSec) {
+      if (minuteIndex < firstNewMinuteIndex) return;
       if (minuteIndex > minute.index) {
         if (minute.durationSec >= MIN_SAMPLED_SEC) completedSamples.push(buildRunningSample());
         minute = { index: minuteIndex, energy: 0, durationSec: 0 };

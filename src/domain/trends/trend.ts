@@ -1,3 +1,4 @@
+import { MIN_SCORED_DURATION_MIN } from '~/domain/sleep/score';
 import { calculateMean, calculateSum } from '~/domain/statistics';
 import type { SleepDay } from './sleepDay';
 import { calculateTimeStatistics, type TimeStatistics } from './timeStatistics';
@@ -15,9 +16,11 @@ export interface Trend {
   wakeTime: TimeStatistics | null;
 }
 
-export function calculateTrend(days: readonly SleepDay[], goalMin: number): Trend {
+export function calculateTrend(recordedDays: readonly SleepDay[], goalMin: number): Trend {
+  // A date with only a short nap or a test session is an untracked night, not a sleepless one.
+  const days = recordedDays.filter((day) => day.durationMin >= MIN_SCORED_DURATION_MIN);
   const durationsMin = days.map((day) => day.durationMin);
-  // A nap or a night with little input says nothing about snoring or habitual times.
+  // A night with little input says nothing about snoring or habitual times.
   const scoredDays = days.filter((day) => day.mainSleep.score !== null);
   return {
     dayCount: days.length,
