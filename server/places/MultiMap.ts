@@ -9,6 +9,10 @@ export class MultiMap<Key, Value extends object> {
     else if (!values.includes(value)) this.entries.set(key, values.concat(value));
   }
 
+  has(key: Key): boolean {
+    return this.entries.has(key);
+  }
+
   get(key: Key): Value[] {
     const entry = this.entries.get(key) ?? [];
     return Array.isArray(entry) ? entry : [entry];

@@ -1,10 +1,13 @@
 import type { Database } from '@server/database/openDatabase';
 import { loadStations } from '@server/rail/stations';
+import { BundledTownIndex } from './address/BundledTownIndex';
+import { indexLocalities } from './address/localities';
 import { MunicipalityIndex } from './address/MunicipalityIndex';
 import { OrganizationIndex } from './address/OrganizationIndex';
 import { TownLocator } from './address/TownLocator';
 import { createTownStore } from './address/townStore';
 import type { MultiMap } from './MultiMap';
+import type { NameIndex } from './NameIndex';
 import { indexLandmarks, indexRegions } from './names/nameIndexes';
 import { StationIndex } from './names/StationIndex';
 import type { PlaceMatch } from './placeMatch';
@@ -13,22 +16,31 @@ import { loadPlaceTable } from './placeTables';
 /** The indexes over the bundled tables and the imported towns. */
 export interface Gazetteer {
   municipalities: MunicipalityIndex;
-  towns: TownLocator;
+  towns: BundledTownIndex;
+  townLocator: TownLocator;
   organizations: OrganizationIndex;
   stations: StationIndex;
-  landmarksByKey: MultiMap<string, PlaceMatch>;
+  landmarksByKey: NameIndex<PlaceMatch>;
   regionsByKey: MultiMap<string, PlaceMatch>;
 }
 
 export function loadGazetteer(database: Database): Gazetteer {
   const municipalities = new MunicipalityIndex(loadPlaceTable('municipalities'));
-  const towns = new TownLocator(loadPlaceTable('towns'), municipalities, createTownStore(database));
+  const towns = new BundledTownIndex(loadPlaceTable('towns'), municipalities);
+  const townLocator = new TownLocator(towns, municipalities, createTownStore(database));
+  const landmarks = loadPlaceTable('landmarks');
+  const localities = indexLocalities(municipalities, towns, landmarks);
   return {
     municipalities,
     towns,
-    organizations: new OrganizationIndex(loadPlaceTable('organizations'), municipalities, towns),
-    stations: new StationIndex(loadStations(), loadPlaceTable('stationAliases'), municipalities),
-    landmarksByKey: indexLandmarks(loadPlaceTable('landmarks')),
+    townLocator,
+    organizations: new OrganizationIndex(
+      loadPlaceTable('organizations'),
+      municipalities,
+      townLocator,
+    ),
+    stations: new StationIndex(loadStations(), loadPlaceTable('stationAliases'), localities),
+    landmarksByKey: indexLandmarks(landmarks),
     regionsByKey: indexRegions(municipalities),
   };
 }

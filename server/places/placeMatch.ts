@@ -4,14 +4,17 @@ import { calculateDistanceKm } from '@server/geo/distance';
 /**
  * How strongly the text identifies a place:
  * - `explicit`: it names the place (渋谷駅, a full address).
- * - `local`: it names the place only for someone nearby (田端 is also a surname).
- * - `partial`: it only suggests the place (スタバ 渋谷店), so the user must confirm.
+ * - `local`: it names the place only for someone nearby (田端).
+ * - `weak`: it names the place, but as often a person or a room (山田), so the user must confirm.
+ * - `partial`: it only suggests the place (スタバ 渋谷店), which then ranks below all others.
  */
-export type Evidence = 'explicit' | 'local' | 'partial';
+export type Evidence = 'explicit' | 'local' | 'weak' | 'partial';
 
 export interface PlaceMatch {
   place: Place;
   evidence: Evidence;
+  /** True for an address with a town, whose precision can still be `municipality`. */
+  hasTown?: boolean;
 }
 
 const AREA_RADIUS_KM = { facility: 2, station: 2, town: 3, municipality: 15 };

@@ -1,7 +1,7 @@
 import type { Coordinate } from '@contracts/common';
-import type { PlacesResponse } from '@contracts/places';
+import type { Place, PlacesResponse } from '@contracts/places';
 import { calculateDistanceKm } from '@server/geo/distance';
-import { isConclusive, type PlaceMatch } from './placeMatch';
+import type { PlaceMatch } from './placeMatch';
 
 export const MAX_PLACE_COUNT = 8;
 const NEAR_ORIGIN_KM = 50;
@@ -10,57 +10,75 @@ const SAME_PLACE_KM = 1;
 /** The origin selects a match only when each alternative is this many times as distant. */
 const MIN_ALTERNATIVE_DISTANCE_RATIO = 3;
 
-export function isNearOrigin(point: Coordinate, origin: Coordinate | undefined): boolean {
-  return origin !== undefined && calculateDistanceKm(point, origin) <= NEAR_ORIGIN_KM;
+/** Returns the distance from `origin`, capped because all distant places are equally likely. */
+export function getRankDistanceKm(point: Coordinate, origin: Coordinate | undefined): number {
+  return Math.min(origin ? calculateDistanceKm(point, origin) : Infinity, NEAR_ORIGIN_KM);
 }
 
-/** Moves the items near `origin` to the front, nearest first, and keeps the order of the others. */
-export function sortNearbyFirst<Item>(
+export function isNearOrigin(point: Coordinate, origin: Coordinate | undefined): boolean {
+  return getRankDistanceKm(point, origin) < NEAR_ORIGIN_KM;
+}
+
+/** Returns the items near `origin`, nearest first, and then the others in their given order. */
+export function selectNearest<Item>(
   items: Item[],
   getPoint: (item: Item) => Coordinate,
   origin: Coordinate | undefined,
+  maxCount = MAX_PLACE_COUNT,
 ): Item[] {
-  if (!origin) return items;
   return items
-    .map((item) => ({
-      item,
-      rankKm: Math.min(calculateDistanceKm(getPoint(item), origin), NEAR_ORIGIN_KM),
-    }))
+    .map((item) => ({ item, rankKm: getRankDistanceKm(getPoint(item), origin) }))
     .sort((left, right) => left.rankKm - right.rankKm)
+    .slice(0, maxCount)
     .map(({ item }) => item);
 }
 
-/** Builds the response from `matches`, which are ordered from the most to the least likely. */
-export function rankMatches(matches: PlaceMatch[], origin: Coordinate | undefined): PlacesResponse {
-  const conclusiveMatches = [
-    ...matches.filter(({ evidence }) => evidence === 'explicit'),
-    ...matches.filter(({ evidence }) => evidence === 'local'),
-  ];
-  const distinctMatches = removeDuplicates([...conclusiveMatches, ...matches]);
-  const sortedMatches = sortNearbyFirst(distinctMatches, ({ place }) => place, origin);
-  const candidates = sortedMatches.filter(isConclusive);
-  const suggestions = sortedMatches.filter((match) => !isConclusive(match));
+/**
+ * Builds the response from the conclusive `matches`, ordered from the most to the least likely.
+ * `suggestions` follow them and have no effect on `isConfident`.
+ */
+export function rankMatches(
+  matches: PlaceMatch[],
+  suggestions: Place[],
+  origin: Coordinate | undefined,
+): PlacesResponse {
+  const distinctMatches = removeDuplicates(
+    [...matches.filter(({ evidence }) => evidence === 'explicit'), ...matches],
+    (left, right) => isSameDestination(left.place, right.place),
+  );
+  const candidates = selectNearest(distinctMatches, ({ place }) => place, origin);
+  const places = removeDuplicates(
+    [...candidates.map(({ place }) => place), ...suggestions],
+    (left, right) =>
+      left.name === right.name &&
+      (right.address.startsWith(left.address) || isSameDestination(left, right)),
+  );
   return {
-    places: [...candidates, ...suggestions].slice(0, MAX_PLACE_COUNT).map(({ place }) => place),
+    places: places.slice(0, MAX_PLACE_COUNT),
     isConfident: candidates.length > 0 && isUnambiguous(candidates, origin),
   };
 }
 
-function removeDuplicates(matches: PlaceMatch[]): PlaceMatch[] {
-  const distinctMatches: PlaceMatch[] = [];
-  for (const match of matches) {
-    const isDuplicate = distinctMatches.some(
-      ({ place }) => calculateDistanceKm(place, match.place) <= SAME_PLACE_KM,
-    );
-    if (!isDuplicate) distinctMatches.push(match);
+function isSameDestination(left: Place, right: Place): boolean {
+  return calculateDistanceKm(left, right) <= SAME_PLACE_KM;
+}
+
+function removeDuplicates<Item>(
+  items: Item[],
+  isEqual: (left: Item, right: Item) => boolean,
+): Item[] {
+  const distinctItems: Item[] = [];
+  for (const item of items) {
+    if (!distinctItems.some((earlierItem) => isEqual(earlierItem, item))) distinctItems.push(item);
   }
-  return distinctMatches;
+  return distinctItems;
 }
 
 function isUnambiguous(
   [bestMatch, ...alternatives]: PlaceMatch[],
   origin: Coordinate | undefined,
 ): boolean {
+  if (bestMatch.evidence === 'weak') return false;
   if (!origin || !isNearOrigin(bestMatch.place, origin)) {
     return bestMatch.evidence === 'explicit' && alternatives.length === 0;
   }

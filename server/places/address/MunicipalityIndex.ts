@@ -2,6 +2,7 @@ import type { Coordinate } from '@contracts/common';
 import type { Place } from '@contracts/places';
 import { PointIndex } from '@server/geo/PointIndex';
 import { MultiMap } from '@server/places/MultiMap';
+import { NameIndex } from '@server/places/NameIndex';
 import type { Municipality } from '@server/places/placeTables';
 import { toSearchKey } from '@server/places/text/searchKey';
 
@@ -24,7 +25,7 @@ export function toMunicipalityPlace({ prefecture, name, lat, lon }: Municipality
 export class MunicipalityIndex {
   readonly municipalities: Municipality[];
   private readonly byCode: Map<string, Municipality>;
-  private readonly byKey = new MultiMap<string, Municipality>();
+  private readonly byKey = new NameIndex<Municipality>();
   private readonly wardsByCityName = new MultiMap<string, Municipality>();
   private readonly pointIndex: PointIndex<Municipality>;
 
@@ -39,9 +40,7 @@ export class MunicipalityIndex {
       const parentName = municipality.name.match(PARENT_NAME)?.[0];
       if (parentName?.endsWith('市')) this.wardsByCityName.add(parentName, municipality);
     }
-    this.pointIndex = new PointIndex(
-      municipalities.filter((municipality) => this.listWards(municipality).length === 0),
-    );
+    this.pointIndex = new PointIndex(this.listUndivided());
   }
 
   getByCode(code: string): Municipality {
@@ -55,6 +54,10 @@ export class MunicipalityIndex {
     return this.byKey.get(key);
   }
 
+  findByPrefix(prefix: string): Municipality[] {
+    return this.byKey.findByPrefix(prefix);
+  }
+
   findNearest(point: Coordinate): Municipality {
     return this.pointIndex.findNearest(point, { maxCount: 1 })[0];
   }
@@ -62,5 +65,14 @@ export class MunicipalityIndex {
   /** Returns an empty array unless `municipality` is a designated city. */
   listWards(municipality: Municipality): Municipality[] {
     return this.wardsByCityName.get(municipality.name);
+  }
+
+  listWithWards(municipality: Municipality): Municipality[] {
+    return [municipality, ...this.listWards(municipality)];
+  }
+
+  /** Returns the municipalities that do not overlap: the wards stand in for their designated city. */
+  listUndivided(): Municipality[] {
+    return this.municipalities.filter((municipality) => this.listWards(municipality).length === 0);
   }
 }

@@ -1,10 +1,11 @@
 import type { Place } from '@contracts/places';
-import { MultiMap } from '@server/places/MultiMap';
+import { NameIndex } from '@server/places/NameIndex';
 import type { Municipality, OrganizationRow } from '@server/places/placeTables';
 import { toSearchKey, toSearchSegments } from '@server/places/text/searchKey';
 import { toMunicipalityPlace, type MunicipalityIndex } from './MunicipalityIndex';
 import { listTownCandidates } from './street';
-import { toTownPlace, type TownLocator } from './TownLocator';
+import { toTownPlace } from './town';
+import type { TownLocator } from './TownLocator';
 
 export interface Organization {
   name: string;
@@ -15,7 +16,7 @@ export interface Organization {
 
 /** Organizations with their own postal code. They have an address but no coordinate. */
 export class OrganizationIndex {
-  private readonly byKey = new MultiMap<string, Organization>();
+  private readonly byKey = new NameIndex<Organization>();
   private readonly byPostalCode = new Map<number, Organization>();
   private readonly townLocator: TownLocator;
 
@@ -35,6 +36,10 @@ export class OrganizationIndex {
 
   findByKey(key: string): Organization[] {
     return this.byKey.get(key);
+  }
+
+  findByPrefix(prefix: string): Organization[] {
+    return this.byKey.findByPrefix(prefix);
   }
 
   findByPostalCode(postalCode: number): Organization | undefined {

@@ -7,13 +7,13 @@ import {
   type Evidence,
   type PlaceMatch,
 } from '@server/places/placeMatch';
-import { MAX_PLACE_COUNT, sortNearbyFirst } from '@server/places/ranking';
+import { MAX_PLACE_COUNT, selectNearest } from '@server/places/ranking';
 import type { ParsedLocation } from '@server/places/text/parseLocation';
 import { isDetailText, isGenericName } from '@server/places/text/vocabulary';
 import { toMunicipalityPlace } from './MunicipalityIndex';
 import { findMunicipalityMentions, type MunicipalityMention } from './municipalityMentions';
 import { listNumberedTowns, listTownCandidates } from './street';
-import { toTownPlace } from './TownLocator';
+import { toTownPlace } from './town';
 
 /** 横浜市立… and 横浜市役所 are in the city; 福岡市東京事務所 is not. */
 const MUNICIPAL_FACILITY = /^(?:立|営|民|役所|役場|庁舎)/;
@@ -28,13 +28,13 @@ export function findAddressMatches(
   for (const mention of mentions) {
     const townPlaces = locateMentionedTown(gazetteer, mention);
     if (townPlaces.length === 1 || (townPlaces.length > 1 && postalPlaces.length === 0)) {
-      return townPlaces.map(toExplicitMatch);
+      return townPlaces.map(toTownMatch);
     }
   }
   const municipalityMatches = mentions.flatMap(toMunicipalityMatches);
   if (postalPlaces.length === 0) return municipalityMatches;
 
-  const postalMatches = postalPlaces.map(toExplicitMatch);
+  const postalMatches = postalPlaces.map(toTownMatch);
   const writtenMatches = municipalityMatches.filter(isConclusive);
   const isConsistent =
     writtenMatches.length === 0 ||
@@ -46,7 +46,7 @@ export function findAddressMatches(
 
 /** Finds an address without a municipality, such as 丸の内1-9-1. */
 export function findTownOnlyMatches(
-  { towns }: Gazetteer,
+  { stations, towns, townLocator }: Gazetteer,
   segments: string[],
   origin: Coordinate | undefined,
 ): PlaceMatch[] {
@@ -54,15 +54,20 @@ export function findTownOnlyMatches(
     const candidate = listNumberedTowns(segments.slice(index)).findLast(
       ({ key }) => towns.findByKey(key).length > 0 && !isGenericName(key),
     );
-    if (!candidate) continue;
+    // 新宿三丁目 without a block number means the station.
+    const isStationName =
+      stations.findByKey(segments[index]).length > 0 && !/^\d/.test(segments[index + 1] ?? '');
+    if (!candidate || isStationName) continue;
     const namesakes = towns.findByKey(candidate.key);
     const evidence = getTownOnlyEvidence(
       segments.slice(index, index + 2).join(''),
       namesakes.length,
     );
-    return sortNearbyFirst(namesakes, ({ position }) => position, origin)
-      .slice(0, MAX_PLACE_COUNT)
-      .map((town) => ({ place: toTownPlace(towns.refineTown(town, candidate.chome)), evidence }));
+    return selectNearest(namesakes, ({ position }) => position, origin).map((town) => ({
+      place: toTownPlace(townLocator.refineTown(town, candidate.chome)),
+      evidence,
+      hasTown: true,
+    }));
   }
   return [];
 }
@@ -73,15 +78,15 @@ function getTownOnlyEvidence(street: string, namesakeCount: number): Evidence {
   return namesakeCount === 1 ? 'explicit' : 'local';
 }
 
-function locateMentionedTown({ towns }: Gazetteer, mention: MunicipalityMention): Place[] {
+function locateMentionedTown({ townLocator }: Gazetteer, mention: MunicipalityMention): Place[] {
   const candidates = listTownCandidates(mention.followingSegments);
   return mention.municipalities
-    .flatMap((municipality) => towns.locateTown(municipality, candidates))
+    .flatMap((municipality) => townLocator.locateTown(municipality, candidates))
     .map(toTownPlace);
 }
 
 function locatePostalCode(
-  { organizations, towns }: Gazetteer,
+  { organizations, towns, townLocator }: Gazetteer,
   postalCode: number,
   segments: string[],
 ): Place[] {
@@ -91,7 +96,7 @@ function locatePostalCode(
   return towns
     .findByPostalCode(postalCode)
     .slice(0, MAX_PLACE_COUNT)
-    .map((town) => toTownPlace(towns.refineTown(town, chome)));
+    .map((town) => toTownPlace(townLocator.refineTown(town, chome)));
 }
 
 function toMunicipalityMatches(mention: MunicipalityMention): PlaceMatch[] {
@@ -119,6 +124,6 @@ function getMunicipalityEvidence({
   return isAddress ? 'explicit' : 'partial';
 }
 
-function toExplicitMatch(place: Place): PlaceMatch {
-  return { place, evidence: 'explicit' };
+function toTownMatch(place: Place): PlaceMatch {
+  return { place, evidence: 'explicit', hasTown: true };
 }

@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import { decode } from 'iconv-lite';
+import { convert } from 'encoding-japanese';
 import { z } from 'zod';
 import type { Database } from '@server/database/openDatabase';
 import { KANJI_NUMBER, toSearchKey, toTownKey } from '@server/places/text/searchKey';
@@ -18,11 +18,16 @@ const townRecordSchema = z.object({
 });
 
 /**
- * Imports one CP932 file of 大字・町丁目レベル位置参照情報 and returns its row count.
+ * Imports one CSV file of 大字・町丁目レベル位置参照情報 and returns its row count.
  * It replaces the stored towns of the municipalities in the file.
  */
 export function importTowns(database: Database, bytes: Buffer): number {
-  const towns = parse<ImportedTown, Record<string, string>>(decode(bytes, 'cp932'), {
+  // The published files are CP932; a spreadsheet can save them as UTF-8 or UTF-16.
+  const text = convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+  const towns = parse<ImportedTown, Record<string, string>>(text, {
+    bom: true,
+    delimiter: [',', ';', '\t'],
+    recordDelimiter: ['\r\n', '\n', '\r'],
     columns: validateHeader,
     skipEmptyLines: true,
     skipRecordsWithEmptyValues: true,
@@ -39,9 +44,7 @@ function validateHeader(columnNames: string[]): string[] {
     (name) => !columnNames.includes(name),
   );
   if (missingNames.length === 0) return columnNames;
-  throw new Error(
-    `The header lacks the columns ${missingNames.join(', ')}; expected comma-separated values in CP932 (Shift_JIS)`,
-  );
+  throw new Error(`The header in the first line lacks the columns ${missingNames.join(', ')}`);
 }
 
 function toImportedTown(record: unknown, lineNumber: number): ImportedTown {

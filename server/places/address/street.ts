@@ -11,7 +11,9 @@ export interface TownCandidate {
 const MAX_STREET_SEGMENT_COUNT = 3;
 const MAX_TOWN_KEY_LENGTH = 20;
 const BLOCK_NUMBER =
-  /(?<![第a-z\d])\d+(?:丁目|番地|地[割先]|号(?![館室])|[丁番](?=\d)|[丁番]?$|[ -])/g;
+  /(?<![第a-z\d])\d+(?:丁目(?!駅)|番地|地[割先]|号(?![館室])|[丁番](?=\d)|[丁番]?$|[ -])/g;
+/** These also mark an address: a lot number joined to a building name, and land without a number. */
+const LOT_TEXT = /\d{3}(?![\d号会教])|無番地|番外地|^大字/;
 const CHOME_NUMBER = /^\d+(?=[丁 -]|$)/;
 /** Kyoto's street directions (烏丸通三条上る) and the name of an abolished ward precede the town. */
 const KYOTO_DIRECTIONS = /^.*(?:[上下]ル|[東西]入ル?)/;
@@ -37,8 +39,13 @@ export function listNumberedTowns(segments: string[]): TownCandidate[] {
 /** Lists the towns that `segments` can start with, most likely first. */
 export function listTownCandidates(segments: string[]): TownCandidate[] {
   const numberedTown = listNumberedTowns(segments).at(0);
-  if (!numberedTown) return listUnnumberedCandidates(segments[0] ?? '');
   const street = joinStreet(segments);
+  if (!numberedTown) {
+    const [firstSegment = ''] = segments;
+    return LOT_TEXT.test(firstSegment)
+      ? listPrefixCandidates(street)
+      : listUnnumberedCandidates(firstSegment);
+  }
   const streetVariants = new Set([
     street.replace(KYOTO_DIRECTIONS, ''),
     street,

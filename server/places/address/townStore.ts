@@ -12,7 +12,7 @@ export interface ImportedTown extends Coordinate {
 
 export interface TownStore {
   findTowns(municipalityCodes: string[], keys: string[]): ImportedTown[];
-  /** Returns the nearest other town of the same municipality. */
+  /** Returns the nearest other town or chome of the same municipality. */
   findNearestNeighbor(town: ImportedTown): Coordinate | undefined;
   /** Replaces all stored towns of each municipality that occurs in `towns`. */
   replaceTowns(towns: ImportedTown[]): void;
@@ -26,7 +26,7 @@ export function createTownStore(database: Database): TownStore {
       AND search_key IN (SELECT value FROM json_each(?))`);
   const selectNeighbor = database.prepare<ImportedTown, Coordinate>(`
     SELECT lat, lon FROM towns
-    WHERE municipality_code = @municipalityCode AND search_key != @key
+    WHERE municipality_code = @municipalityCode AND (search_key, chome) != (@key, @chome)
     ORDER BY pow(lat - @lat, 2) + pow((lon - @lon) * cos(radians(@lat)), 2)
     LIMIT 1`);
   const deleteTowns = database.prepare<[string]>('DELETE FROM towns WHERE municipality_code = ?');

@@ -5,12 +5,13 @@ import {
   type MunicipalityIndex,
 } from '@server/places/address/MunicipalityIndex';
 import { MultiMap } from '@server/places/MultiMap';
+import { NameIndex } from '@server/places/NameIndex';
 import type { Evidence, PlaceMatch } from '@server/places/placeMatch';
 import type { Landmark, Municipality } from '@server/places/placeTables';
 import { toSearchKey } from '@server/places/text/searchKey';
 
-export function indexLandmarks(landmarks: Landmark[]): MultiMap<string, PlaceMatch> {
-  const matchesByKey = new MultiMap<string, PlaceMatch>();
+export function indexLandmarks(landmarks: Landmark[]): NameIndex<PlaceMatch> {
+  const matchesByKey = new NameIndex<PlaceMatch>();
   for (const { names, ...position } of landmarks) {
     const match: PlaceMatch = { place: { name: names[0], ...position }, evidence: 'explicit' };
     for (const name of names) matchesByKey.add(toSearchKey(name), match);

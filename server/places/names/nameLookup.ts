@@ -1,6 +1,7 @@
 import type { Gazetteer } from '@server/places/gazetteer';
-import { isInArea, type Evidence, type PlaceMatch } from '@server/places/placeMatch';
+import { isConclusive, isInArea, type Evidence, type PlaceMatch } from '@server/places/placeMatch';
 import { MAX_PLACE_COUNT } from '@server/places/ranking';
+import { toSearchKey } from '@server/places/text/searchKey';
 import { isGenericName } from '@server/places/text/vocabulary';
 import type { Station } from '@server/rail/stations';
 
@@ -16,12 +17,18 @@ export interface NamedPlaces {
 const MIN_HUB_LINE_COUNT = 5;
 /** Shorter kana and Latin words, such as さくら, are common as names of rooms and shops. */
 const SHORT_PHONETIC_KEY = /^(?:[ァ-ー]{1,3}|[a-z]{1,6})$/;
+/** Most surnames have two kanji, as have many small stations: 山田, 高田. */
+const SURNAME_LIKE_KEY = /^[一-鿿]{1,2}$/;
 
-/** Returns the places whose whole name or alias is `key`. */
-export function lookUpName(gazetteer: Gazetteer, key: string): NamedPlaces | undefined {
+/** Returns the places whose whole name or alias is `key`. `lineKey` selects among stations. */
+export function lookUpName(
+  gazetteer: Gazetteer,
+  key: string,
+  lineKey = '',
+): NamedPlaces | undefined {
   const { stations } = gazetteer;
-  const suffixedStations = key.endsWith('駅') ? stations.findByKey(key.slice(0, -1)) : [];
-  if (suffixedStations.length === 0) return lookUpUnsuffixedName(gazetteer, key);
+  const suffixedStations = key.endsWith('駅') ? stations.findOnLine(key.slice(0, -1), lineKey) : [];
+  if (suffixedStations.length === 0) return lookUpUnsuffixedName(gazetteer, key, lineKey);
   const matches = suffixedStations.map((station): PlaceMatch => ({
     place: stations.toPlace(station),
     evidence: 'explicit',
@@ -29,10 +36,14 @@ export function lookUpName(gazetteer: Gazetteer, key: string): NamedPlaces | und
   return { kind: 'station', matches, regions: [] };
 }
 
-function lookUpUnsuffixedName(gazetteer: Gazetteer, key: string): NamedPlaces | undefined {
+function lookUpUnsuffixedName(
+  gazetteer: Gazetteer,
+  key: string,
+  lineKey: string,
+): NamedPlaces | undefined {
   const landmarks = gazetteer.landmarksByKey.get(key);
   const regions = gazetteer.regionsByKey.get(key);
-  const stations = gazetteer.stations.findByKey(key);
+  const stations = gazetteer.stations.findOnLine(key, lineKey);
   if (landmarks.length + regions.length + stations.length === 0) {
     return lookUpOrganization(gazetteer, key);
   }
@@ -40,9 +51,10 @@ function lookUpUnsuffixedName(gazetteer: Gazetteer, key: string): NamedPlaces | 
 
   const facilities = landmarks.filter(({ place }) => place.precision === 'facility');
   const districts = landmarks.filter(({ place }) => place.precision === 'town');
+  const isKnownAsPlace = lineKey !== '' || [...landmarks, ...regions].some(isConclusive);
   const stationMatches = stations.map((station) => ({
     place: gazetteer.stations.toPlace(station),
-    evidence: getUnsuffixedStationEvidence(station, key),
+    evidence: getUnsuffixedStationEvidence(station, key, isKnownAsPlace),
   }));
   const points = [...facilities, ...stationMatches, ...districts];
   // 横浜 means the station, not a second candidate for the city around it.
@@ -66,7 +78,17 @@ function lookUpOrganization({ organizations }: Gazetteer, key: string): NamedPla
   return { kind: 'facility', matches, regions: [] };
 }
 
-function getUnsuffixedStationEvidence(station: Station, key: string): Evidence {
+function getUnsuffixedStationEvidence(
+  station: Station,
+  key: string,
+  isKnownAsPlace: boolean,
+): Evidence {
   if (station.lineNames.length >= MIN_HUB_LINE_COUNT) return 'explicit';
-  return SHORT_PHONETIC_KEY.test(key) ? 'partial' : 'local';
+  return !isKnownAsPlace && isCommonWord(station, key) ? 'weak' : 'local';
+}
+
+/** The written name of an interchange, such as なんば, is well known even when it is short. */
+function isCommonWord({ name, lineNames }: Station, key: string): boolean {
+  if (lineNames.length > 1 && key === toSearchKey(name)) return false;
+  return SURNAME_LIKE_KEY.test(key) || SHORT_PHONETIC_KEY.test(key);
 }

@@ -6,9 +6,20 @@ import { findNameMentions } from './nameMentions';
 
 /** With these, the station is only the way to the place: 八戸駅 車で20分. */
 const ACCESS_DIRECTIONS = /徒歩|最寄|\d分|^(?:カラ|ヨリ)/;
+const FLOOR = /\d(?:f|階)/;
+const COMPANY = /(?:株式|有限|合同)会社/;
 
 /** Finds the station, facility or district that `segments` name. */
 export function findNameMatches(gazetteer: Gazetteer, segments: string[]): PlaceMatch[] {
+  // Whatever follows the floor of a building is inside it: 渋谷ヒカリエ 11F スカイロビー.
+  const floorIndex = segments.findIndex((segment) => FLOOR.test(segment));
+  const buildings = matchSegments(gazetteer, segments.slice(0, floorIndex + 1)).filter(
+    (match) => match.place.precision === 'facility' && isConclusive(match),
+  );
+  return buildings.length > 0 ? buildings : matchSegments(gazetteer, segments);
+}
+
+function matchSegments(gazetteer: Gazetteer, segments: string[]): PlaceMatch[] {
   const { mentions, otherSegments } = findNameMentions(gazetteer, segments);
   const subject = selectSubject(mentions);
   if (!subject) return [];
@@ -42,7 +53,7 @@ function isIgnorable(segment: string, subjectKind: NamedPlaces['kind']): boolean
     case 'station':
       return !ACCESS_DIRECTIONS.test(segment);
     case 'facility':
-      return isDetailText(segment);
+      return isDetailText(segment) || COMPANY.test(segment);
     case 'area':
       return isMeetingPointText(segment);
   }

@@ -12,15 +12,15 @@ const NUMERAL = '[\\d一二三四五六七八九十]';
 export const KANJI_NUMBER = '(?:[二三四五六七八九]?十[一二三四五六七八九]?|[一二三四五六七八九])';
 const NUMBER_SEPARATOR = new RegExp(`(?<=${NUMERAL})[\\p{Pd}−─ーノ](?=${NUMERAL})`, 'gu');
 const ADDRESS_KANJI_NUMBER = new RegExp(
-  `${KANJI_NUMBER}(?=[丁条線番号階-]|地割)|(?<=[-第])${KANJI_NUMBER}`,
+  `${KANJI_NUMBER}(?=[丁条線番号階-]|地割|ノ町)|(?<=[-第])${KANJI_NUMBER}`,
   'g',
 );
 const SEGMENT_SEPARATOR = /[^\p{L}\p{N}-]+|(?<!\d)-|-(?!\d)|(?<=\d-\d+)(?=[^\d-])/u;
 /** Spellings with and without these are both in use: 霞が関, 市ケ谷 and 市谷, 四ツ谷 and 四谷. */
 const OPTIONAL_PARTICLE = /[ケガ](?![駅字])(?=[一-鿿])|(?<=[一-鿿])ツ(?=[一-鿿])/g;
 
-/** Splits `text` at spaces and punctuation, and folds the spelling variants of each segment. */
-export function toSearchSegments(text: string): string[] {
+/** Unifies character width, case, kana, variant kanji and the numbers of an address. */
+export function foldSpelling(text: string): string {
   return text
     .normalize('NFKC')
     .toLowerCase()
@@ -28,7 +28,12 @@ export function toSearchSegments(text: string): string[] {
     .replace(/[ぁ-ゖ]/g, toKatakana)
     .replace(VARIANT_CHARACTER, (character) => STANDARD_CHARACTERS.get(character) ?? character)
     .replace(NUMBER_SEPARATOR, '-')
-    .replace(ADDRESS_KANJI_NUMBER, (numeral) => String(kanji2number(numeral)))
+    .replace(ADDRESS_KANJI_NUMBER, (numeral) => String(kanji2number(numeral)));
+}
+
+/** Splits `text` at spaces and punctuation, and returns the search key of each segment. */
+export function toSearchSegments(text: string): string[] {
+  return foldSpelling(text)
     .replace(OPTIONAL_PARTICLE, '')
     .split(SEGMENT_SEPARATOR)
     .filter((segment) => segment !== '');

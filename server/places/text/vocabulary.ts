@@ -2,7 +2,7 @@ import { toSearchKey } from './searchKey';
 
 /** Words for a spot inside or next to a place. */
 const DETAIL_WORDS =
-  '前 内 構内 付近 周辺 近く 集合 待ち合わせ 現地 にて で に の 北 南 東 西 中央 正面 正門 新 大 中 小 第 地下 屋上 階 号 番 室 棟 館 口 本館 別館 出口 入口 改札 ホーム 番線 新幹線 ロータリー 広場 ロビー 受付 玄関 エントランス ゲート 会議室 会議棟 教室 講堂 ホール 展示 展示場 国際展示場 会議センター 会場 駐車場 ターミナル 国内線 国際線 出発 到着 タワー オフィス 本庁舎 庁舎 天守閣 天守 跡 址';
+  '前 内 構内 付近 周辺 近く 集合 待ち合わせ 現地 にて で に の 北 南 東 西 中央 正面 正門 新 大 中 小 第 地下 屋上 階 号 番 室 棟 館 口 本館 別館 出口 入口 改札 ホーム 番線 新幹線 ロータリー 広場 ロビー 受付 玄関 エントランス ゲート 会議室 会議棟 教室 講堂 ホール 展示 展示場 国際展示場 会議センター 会場 駐車場 ターミナル 国内線 国際線 出発 到着 タワー メイン オフィス 本庁舎 庁舎 天守閣 天守 跡 址';
 
 /** Words that name a kind of place. A name made of only these exists in every city. */
 const GENERIC_WORDS =
@@ -27,6 +27,8 @@ const GENERIC_WORD = new RegExp(
 );
 const NAMED_EXIT_OR_ROOM = /^.{2,6}(?:口|改札|ノ間)/;
 const RAIL_LINE = new RegExp(`^(?:.{2,14}線|${buildAlternation(RAIL_OPERATORS)})`);
+/** Line names include these inconsistently, so they cannot select a station. */
+const RAIL_KIND = /本?線$|(?:市営)?地下鉄|^メトロ|^モノレール/g;
 
 /** Returns true when `key` is empty or names only a floor, room or exit. */
 export function isDetailText(key: string): boolean {
@@ -41,6 +43,11 @@ export function isMeetingPointText(key: string): boolean {
 /** Returns true for a key such as 中央病院 or 市役所前, which identifies no single place. */
 export function isGenericName(key: string): boolean {
   return key.replace(GENERIC_WORD, '') === '';
+}
+
+/** Returns the line or operator at the start of `key`, without 線, or else an empty string. */
+export function getRailLineKey(key: string): string {
+  return (key.match(RAIL_LINE)?.[0] ?? '').replace(RAIL_KIND, '');
 }
 
 export function removeRailLinePrefix(key: string): string {
