@@ -63,7 +63,9 @@ const reportSchema = z.object({
 export type XmlReport = z.infer<typeof reportSchema>;
 
 export function parseReport(bytes: Uint8Array): XmlReport {
-  const xml = new TextDecoder('utf-8', { fatal: true }).decode(bytes).normalize().trim();
+  // `stream` ignores an incomplete last character, so that the syntax check reports the truncation.
+  const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+  const xml = text.normalize().trim();
   validateSyntax(xml);
   const parser = new XMLParser({
     ignoreAttributes: false,

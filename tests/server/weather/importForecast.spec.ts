@@ -211,4 +211,11 @@ describe('invalid files', () => {
   ])('names the cause for %s', (_description, content, expectedMessage) => {
     expect(() => importXml(content)).toThrow(expectedMessage);
   });
+
+  it('reports a download that ends inside a character as truncated', () => {
+    const bytes = Buffer.from(xml);
+    const truncatedBytes = bytes.subarray(0, bytes.indexOf('晴れ') + 1);
+
+    expect(() => importForecast(database, truncatedBytes, NOW)).toThrow('truncated XML');
+  });
 });
