@@ -1,6 +1,6 @@
 import { buildAlarm, getNextOccurrence } from '@tests/domain/support/alarms';
 import { NEW_YORK, parseTokyoTime, TOKYO } from '@tests/domain/support/time';
-import { findNextOccurrence } from '~/domain/alarm/occurrence';
+import { findNextOccurrence, isSameOccurrence } from '~/domain/alarm/occurrence';
 
 describe('findNextOccurrence', () => {
   it('opens the default window 30 minutes before the target', () => {
@@ -68,5 +68,17 @@ describe('findNextOccurrence', () => {
 
   it('rings a repeating alarm that was saved while the clock was months ahead', () => {
     expect(getNextOccurrence(buildAlarm({}, '06-01 12:00')).date).toBe('2027-01-13');
+  });
+});
+
+describe('isSameOccurrence', () => {
+  const occurrence = getNextOccurrence(buildAlarm());
+
+  it.each([
+    [{ targetAt: 0 }, true],
+    [{ date: '2027-01-14' }, false],
+    [{ alarmId: 'other' }, false],
+  ])('after the change %j is %s', (changes, expected) => {
+    expect(isSameOccurrence(occurrence, { ...occurrence, ...changes })).toBe(expected);
   });
 });
