@@ -1,7 +1,10 @@
+import { emailSchema } from '@contracts/auth';
 import { FREE_ENTITLEMENT } from '~/domain/entitlement/entitlement';
 import type { ControllerContext } from '~/features/controllerContext';
 import type { NotificationController } from '~/features/notifications/notificationController';
 import type { ReportController } from '~/features/report/reportController';
+import { isUnexpectedError } from '~/services/api/ApiError';
+import type { AppState } from '~/state/appStore';
 import { requestRoute } from '~/state/routeRequests';
 
 export interface AccountController {
@@ -20,18 +23,19 @@ interface AccountDependencies {
   reportController: ReportController;
 }
 
-const SIGNED_OUT_STATE = { account: null, entitlement: FREE_ENTITLEMENT, butlerPlan: null };
+const SIGNED_OUT_STATE: Partial<AppState> = {
+  account: null,
+  entitlement: FREE_ENTITLEMENT,
+  expiryNotice: null,
+  butlerPlan: null,
+  butlerStatus: 'idle',
+};
 
 export function createAccountController(
   { services, store }: ControllerContext,
   { notificationController, reportController }: AccountDependencies,
 ): AccountController {
   const { api, tokenStore, logError } = services;
-
-  async function clearAccount(): Promise<void> {
-    await tokenStore.deleteToken();
-    store.updateState(SIGNED_OUT_STATE);
-  }
 
   api.subscribeToSessionExpiry(() => {
     const { account } = store.getState();
@@ -42,21 +46,22 @@ export function createAccountController(
 
   return {
     requestCode: (email) => api.requestCode(email),
-    async signIn(email, code) {
-      await tokenStore.writeToken(await api.verifyCode(email, code));
+    async signIn(typedEmail, code) {
+      await tokenStore.writeToken(await api.verifyCode(typedEmail, code));
+      const email = emailSchema.parse(typedEmail);
       if (email !== store.getState().account?.email) store.updateState(SIGNED_OUT_STATE);
       store.updateState({ account: { email, isSignedIn: true } });
     },
     async signOut() {
       store.updateState(SIGNED_OUT_STATE);
-      await api
-        .deleteSession()
-        .catch((error) => logError('Failed to delete the server session', error));
-      if (!store.getState().account) await clearAccount();
+      await api.deleteSession().catch((error) => {
+        if (isUnexpectedError(error)) logError('Failed to delete the session', error);
+      });
     },
     async deleteAccount() {
       await api.deleteAccount();
-      await clearAccount();
+      store.updateState(SIGNED_OUT_STATE);
+      await tokenStore.deleteToken();
     },
     async deleteLocalData() {
       await tokenStore.deleteToken();

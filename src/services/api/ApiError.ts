@@ -1,6 +1,8 @@
 import type { ErrorCode } from '@contracts/errors';
 
-export type ApiErrorCode = ErrorCode | 'unreachable' | 'invalid_response';
+export type ApiErrorCode = ErrorCode | 'unreachable' | 'invalid_response' | 'session_changed';
+
+const EXPECTED_ERROR_CODES: ApiErrorCode[] = ['unreachable', 'unauthorized', 'session_changed'];
 
 export class ApiError extends Error {
   /** An `ApiErrorCode`, or a code of a newer server. */
@@ -14,4 +16,9 @@ export class ApiError extends Error {
 
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
+}
+
+/** Returns false for a lost connection or an ended session, which are not worth a log entry. */
+export function isUnexpectedError(error: unknown): boolean {
+  return !EXPECTED_ERROR_CODES.some((code) => hasErrorCode(error, code));
 }

@@ -5,6 +5,7 @@ import { type ButlerPlan, butlerPlanSchema, type ButlerRequest } from '@contract
 import type { Coordinate } from '@contracts/common';
 import { type Entitlement, entitlementSchema } from '@contracts/entitlement';
 import {
+  MAX_PLACE_QUERY_LENGTH,
   type Place,
   type PlacesResponse,
   placesResponseSchema,
@@ -16,12 +17,14 @@ import type { TokenStore } from '~/services/storage/types';
 import { createEmitter, type Unsubscribe } from '~/services/subscription';
 import { ApiError, hasErrorCode } from './ApiError';
 import { sendRequest } from './httpClient';
+import { truncateText } from './truncateText';
 
-/** Every method rejects with an `ApiError`. */
+/** A failed request rejects with an `ApiError`. */
 export interface ApiClient {
   requestCode(email: string): Promise<void>;
   /** Returns the session token. */
   verifyCode(email: string, code: string): Promise<string>;
+  /** Deletes the stored token at once, then revokes it on the server. */
   deleteSession(): Promise<void>;
   deleteAccount(): Promise<void>;
   getEntitlement(): Promise<Entitlement>;
@@ -37,7 +40,11 @@ export interface ApiClient {
   subscribeToSessionExpiry(listener: () => void): Unsubscribe;
 }
 
-const emptyBodySchema = z.unknown().transform(() => undefined);
+/** Refuses a body, so that a proxy's page with status 200 confirms nothing. */
+const emptyBodySchema = z
+  .literal('')
+  .nullish()
+  .transform(() => undefined);
 
 /** Keeps a place's name and address out of requests. */
 export function pickCoordinate({ lat, lon }: Coordinate): Coordinate {
@@ -51,10 +58,21 @@ export function createApiClient(httpClient: AxiosInstance, tokenStore: TokenStor
   async function assertTokenUnchanged(token: string | null): Promise<void> {
     if (token !== (await tokenStore.readToken())) {
       throw new ApiError(
-        'invalid_response',
+        'session_changed',
         'The session token changed while the request was in flight',
       );
     }
+  }
+
+  async function sendAuthorizedRequest<Body>(
+    token: string | null,
+    config: AxiosRequestConfig,
+    schema: z.ZodType<Body>,
+  ): Promise<Body> {
+    if (token === null)
+      throw new ApiError('unauthorized', `${config.method} ${config.url} needs a session token`);
+    const headers = { Authorization: `Bearer ${token}` };
+    return sendRequest(httpClient, { ...config, headers }, schema);
   }
 
   async function sendWithToken<Body>(
@@ -62,9 +80,8 @@ export function createApiClient(httpClient: AxiosInstance, tokenStore: TokenStor
     schema: z.ZodType<Body>,
   ): Promise<Body> {
     const token = await tokenStore.readToken();
-    const headers = { Authorization: `Bearer ${token}` };
     try {
-      return await sendRequest(httpClient, { ...config, headers }, schema).finally(() =>
+      return await sendAuthorizedRequest(token, config, schema).finally(() =>
         assertTokenUnchanged(token),
       );
     } catch (error) {
@@ -84,7 +101,16 @@ export function createApiClient(httpClient: AxiosInstance, tokenStore: TokenStor
       const config = { method: 'POST', url: '/auth/verify', data: { email, code } };
       return (await sendRequest(httpClient, config, verifyResponseSchema)).token;
     },
-    deleteSession: () => sendWithToken({ method: 'DELETE', url: '/auth/session' }, emptyBodySchema),
+    async deleteSession() {
+      const token = await tokenStore.readToken();
+      if (token === null) return;
+      await tokenStore.deleteToken();
+      await sendAuthorizedRequest(
+        token,
+        { method: 'DELETE', url: '/auth/session' },
+        emptyBodySchema,
+      );
+    },
     deleteAccount: () => sendWithToken({ method: 'DELETE', url: '/account' }, emptyBodySchema),
     getEntitlement: () => sendWithToken({ method: 'GET', url: '/entitlement' }, entitlementSchema),
     startTrial: () =>
@@ -94,8 +120,10 @@ export function createApiClient(httpClient: AxiosInstance, tokenStore: TokenStor
         { method: 'POST', url: '/entitlement/receipt', data: { receipt } },
         entitlementSchema,
       ),
-    searchPlaces(text, origin) {
-      const params = { q: text, ...(origin && pickCoordinate(origin)) };
+    async searchPlaces(text, origin) {
+      const query = truncateText(text.trim(), MAX_PLACE_QUERY_LENGTH);
+      if (query === '') return { places: [], isConfident: false };
+      const params = { q: query, ...(origin && pickCoordinate(origin)) };
       return sendWithToken({ method: 'GET', url: '/places', params }, placesResponseSchema);
     },
     async listNearbyStations(position) {
