@@ -41,6 +41,8 @@ export function createPlaceController(
     },
     savePlace(id, place) {
       const savedPlace = savedPlaceSchema.parse({ ...place, id: id ?? services.createId() });
+      if (!savedPlace.endpoint && savedPlace.ownTravelMin === null)
+        throw new RangeError('place needs an endpoint or ownTravelMin, received null for both');
       store.commitState({ savedPlaces: upsertItem(store.getState().savedPlaces, savedPlace) });
     },
     deletePlace(id) {

@@ -1,11 +1,8 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { applyAutomaticAdjustment } from '~/domain/alarm/adjustment';
 import { getDepartureDelay } from '~/domain/departure/departure';
 import type { EventPlan } from '~/domain/departure/eventPlan';
-import {
-  isInRecheckWindow,
-  isLookupOutdated,
-  updateAnnouncement,
-} from '~/domain/departure/monitoring';
+import { isInRecheckWindow, isLookupOutdated } from '~/domain/departure/monitoring';
 import { buildWakeCheck, type WakeCheck } from '~/domain/departure/wakeCheck';
 import {
   canMonitorForFree,
@@ -18,7 +15,8 @@ import type { EntitlementController } from '~/features/premium/entitlementContro
 import { getCurrentTime } from '~/services/clock';
 import { createTaskQueue } from '~/services/taskQueue';
 import { updateItem } from '~/state/collections';
-import { selectEventPlans } from '~/state/selectors';
+import { selectEventPlans, selectIsSignedIn } from '~/state/selectors';
+import { trackAnnouncements } from './announcementTracker';
 import type { ScheduleController } from './scheduleController';
 
 export interface MonitorController {
@@ -33,24 +31,37 @@ interface MonitorDependencies {
   entitlementController: EntitlementController;
 }
 
+function isRecheckDue(plan: EventPlan, followedPlanId: string | undefined, now: number): boolean {
+  const { id, monitor, departure, event, route, needsGeocode } = plan;
+  const isWatched =
+    id === followedPlanId ||
+    (monitor && isInRecheckWindow(departure?.leaveBy ?? event.startAt, now));
+  return isWatched && (route !== null || needsGeocode) && isLookupOutdated(plan, now);
+}
+
 export function createMonitorController(
-  { services, store }: ControllerContext,
+  context: ControllerContext,
   { scheduleController, entitlementController }: MonitorDependencies,
 ): MonitorController {
+  const { services, store } = context;
   const { clock } = services;
   const enqueueTask = createTaskQueue();
+  let lastAutomaticMove: unknown[] = [];
 
   /** Returns the quota with `planId` counted, or null when the free limit forbids that. */
-  function claimQuota(planId: string): MonitorQuota | null {
+  function calculateQuotaAfterUse(planId: string): MonitorQuota | null {
     const { monitorQuota } = store.getState();
     const today = getToday(getCurrentTime(clock));
-    const isAllowed =
-      entitlementController.checkIsPremium() || canMonitorForFree(monitorQuota, planId, today);
-    return isAllowed ? recordMonitorUse(monitorQuota, planId, today) : null;
+    if (!entitlementController.checkIsPremium() && !canMonitorForFree(monitorQuota, planId, today))
+      return null;
+    const quota = recordMonitorUse(monitorQuota, planId, today);
+    const isCounted =
+      quota.weekStart === monitorQuota.weekStart && monitorQuota.planIds.includes(planId);
+    return isCounted ? monitorQuota : quota;
   }
 
   /** Returns the check of an alarm that follows the schedule, in the hours before it rings. */
-  function claimFollowedWakeCheck(): WakeCheck | null {
+  function findFollowedWakeCheck(): WakeCheck | null {
     const state = store.getState();
     const time = getCurrentTime(clock);
     if (state.session?.wokeAt || !state.alarms.some((alarm) => alarm.followsSchedule)) return null;
@@ -62,57 +73,43 @@ export function createMonitorController(
     );
     if (!check?.alarm.followsSchedule || !isInRecheckWindow(check.occurrence.targetAt, time.now))
       return null;
-    if (check.plan.monitor) return check;
-    const monitorQuota = claimQuota(check.plan.id);
-    if (!monitorQuota) return null;
-    store.updateState({ monitorQuota });
-    return check;
+    return check.plan.monitor || calculateQuotaAfterUse(check.plan.id) ? check : null;
   }
 
+  function moveAlarm({ alarm, occurrence, plan, moveMin }: WakeCheck): void {
+    const delay = getDepartureDelay(plan.departure);
+    const movedAlarm = applyAutomaticAdjustment(alarm, occurrence, moveMin, delay);
+    const move = [alarm.id, alarm.targetTime, occurrence.date, movedAlarm.adjustment?.automaticMin];
+    // The same move comes up twice only after the user has undone it.
+    if (movedAlarm === alarm || shallow(move, lastAutomaticMove)) return;
+    lastAutomaticMove = move;
+    store.updateState({ alarms: updateItem(store.getState().alarms, alarm.id, () => movedAlarm) });
+  }
+
+  /** A recheck that failed moves nothing and uses no quota. */
   function adjustFollowingAlarm(): void {
-    const check = claimFollowedWakeCheck();
-    if (!check || check.plan.lastLookup?.hasFailed) return;
-    const alarm = applyAutomaticAdjustment(
-      check.alarm,
-      check.occurrence,
-      check.moveMin,
-      getDepartureDelay(check.plan.departure),
-    );
-    if (alarm !== check.alarm)
-      store.updateState({ alarms: updateItem(store.getState().alarms, alarm.id, () => alarm) });
+    const check = findFollowedWakeCheck();
+    if (!check?.plan.lastLookup || check.plan.lastLookup.hasFailed) return;
+    const monitorQuota = check.plan.monitor ? null : calculateQuotaAfterUse(check.plan.id);
+    if (monitorQuota) store.updateState({ monitorQuota });
+    moveAlarm(check);
   }
 
   async function recheckDuePlans(): Promise<void> {
-    const now = clock.getNow();
-    const followedPlanId = claimFollowedWakeCheck()?.plan.id;
-    const isWatched = ({ id, monitor, departure, event }: EventPlan): boolean =>
-      id === followedPlanId ||
-      (monitor && isInRecheckWindow(departure?.leaveBy ?? event.startAt, now));
-    const duePlans = selectEventPlans(store.getState()).filter(
-      (plan) => isWatched(plan) && isLookupOutdated(plan, now),
+    if (!selectIsSignedIn(store.getState())) return;
+    const followedPlanId = findFollowedWakeCheck()?.plan.id;
+    const duePlans = selectEventPlans(store.getState()).filter((plan) =>
+      isRecheckDue(plan, followedPlanId, clock.getNow()),
     );
     if (duePlans.length > 0) await scheduleController.recheckPlans(duePlans.map(({ id }) => id));
     adjustFollowingAlarm();
   }
 
-  /** An announcement with an alert becomes a notification through `planNotifications`. */
-  function updateAnnouncements(plans: EventPlan[]): void {
-    const announcementsById = new Map(
-      plans.map((plan) => [plan.id, updateAnnouncement(plan, clock.getNow())]),
-    );
-    if (plans.every(({ id, announcement }) => announcement === announcementsById.get(id))) return;
-    const planRecords = store.getState().planRecords.map((record) => {
-      const announcement = announcementsById.get(record.id) ?? null;
-      return announcement === record.announcement ? record : { ...record, announcement };
-    });
-    store.updateState({ planRecords });
-  }
-
-  store.watchState(selectEventPlans, updateAnnouncements);
+  trackAnnouncements(context);
 
   return {
     setMonitoring(planId, monitor) {
-      const monitorQuota = monitor ? claimQuota(planId) : store.getState().monitorQuota;
+      const monitorQuota = monitor ? calculateQuotaAfterUse(planId) : store.getState().monitorQuota;
       if (!monitorQuota) return false;
       const planRecords = updateItem(store.getState().planRecords, planId, (record) => ({
         ...record,

@@ -9,6 +9,7 @@ import {
   getSeriesLocationKey,
   recordChoice,
 } from '~/domain/departure/tripChoices';
+import { settingsSchema } from '~/domain/settings';
 import type { ControllerContext } from '~/features/controllerContext';
 import type { AppState } from '~/state/appStore';
 import { updateItem } from '~/state/collections';
@@ -24,9 +25,10 @@ export interface PlanController {
 }
 
 /** A choice applies to every event with the same text, unless that text names a precise place. */
-function listDestinationKeys({ event, geocode }: EventPlan): string[] {
-  const isVagueText =
-    geocode !== null && (geocode.endpoint === null || isApproximatePlace(geocode.endpoint));
+function listDestinationKeys({ event, geocode, destination }: EventPlan): string[] {
+  const isVagueText = geocode
+    ? geocode.endpoint === null || isApproximatePlace(geocode.endpoint)
+    : destination === null && event.locationText !== '';
   return isVagueText
     ? [getSeriesLocationKey(event), getLocationTextKey(event)]
     : [getSeriesLocationKey(event)];
@@ -60,7 +62,7 @@ export function createPlanController(
       );
       commitEdit({ tripChoices: { ...tripChoices, destinations } });
     },
-    setOrigin: (plan, chosenOrigin) => editRecord(plan.id, { chosenOrigin }),
+    setOrigin: (plan, chosenOrigin) => editRecord(plan.id, { chosenOrigin, announcement: null }),
     setMode({ event }, mode) {
       const { tripChoices, commute } = store.getState();
       if (commute && isCommuteEvent(event)) return commitEdit({ commute: { ...commute, mode } });
@@ -71,6 +73,10 @@ export function createPlanController(
         },
       });
     },
-    setBuffer: (plan, chosenBufferMin) => editRecord(plan.id, { chosenBufferMin }),
+    setBuffer(plan, bufferMin) {
+      const chosenBufferMin = settingsSchema.shape.defaultBufferMin.parse(bufferMin);
+      // The buffer sets the arrival time, so the estimate is due again.
+      editRecord(plan.id, { chosenBufferMin, lastLookup: null });
+    },
   };
 }

@@ -1,46 +1,21 @@
+import { getEndpointKey } from '~/domain/departure/endpoints';
 import type { EventPlan } from '~/domain/departure/eventPlan';
-import type { PlanRecord } from '~/domain/departure/planRecord';
 import type { ControllerContext } from '~/features/controllerContext';
+import { hasErrorCode } from '~/services/api/ApiError';
 import { selectEventPlans, selectIsSignedIn } from '~/state/selectors';
-import { fetchEstimate, fetchGeocode } from './planRequests';
+import { createLookupRunner, type LookupResult } from './lookupRunner';
+import { fetchEstimate, fetchGeocode, getArrivalAt } from './planRequests';
 
-/** The first pass gives later events their origin, which the second uses for ambiguous names. */
-const GEOCODE_PASS_COUNT = 2;
+/**
+ * A phone opens about five connections to a host, and a request's timeout also runs while it waits
+ * for one. Batches keep that wait short, and show the earliest departures first.
+ */
+const BATCH_SIZE = 16;
 
-/** Resolves with false when a lookup failed. */
-type RunLookups = (plans: EventPlan[]) => Promise<boolean>;
+type ShouldRenew = (plan: EventPlan) => boolean;
 
-/** A failed lookup keeps the cached answer, and only the latest lookup of a plan is applied. */
-function createLookupRunner(
-  { services, store }: ControllerContext,
-  fetchFields: (plan: EventPlan) => Promise<Partial<PlanRecord>>,
-): RunLookups {
-  const latestBatchByPlanId = new Map<string, EventPlan[]>();
-
-  return async (batch) => {
-    if (batch.length === 0) return true;
-    const at = services.clock.getNow();
-    batch.forEach(({ id }) => latestBatchByPlanId.set(id, batch));
-    const results = await Promise.allSettled(batch.map(fetchFields));
-
-    const changesByPlanId = new Map<string, Partial<PlanRecord>>();
-    results.forEach((result, index) => {
-      const { id } = batch[index];
-      if (latestBatchByPlanId.get(id) !== batch) return;
-      latestBatchByPlanId.delete(id);
-      const hasFailed = result.status === 'rejected';
-      changesByPlanId.set(id, {
-        ...(hasFailed ? {} : result.value),
-        lastLookup: { at, hasFailed },
-      });
-    });
-    const planRecords = store.getState().planRecords.map((record) => {
-      const changes = changesByPlanId.get(record.id);
-      return changes ? { ...record, ...changes } : record;
-    });
-    store.updateState({ planRecords });
-    return results.every(({ status }) => status === 'fulfilled');
-  };
+function lacksCurrentEstimate({ estimate, lastLookup }: EventPlan): boolean {
+  return !estimate || !lastLookup || lastLookup.hasFailed;
 }
 
 /**
@@ -49,40 +24,72 @@ function createLookupRunner(
  */
 export function createPlanLookup(
   context: ControllerContext,
-): (shouldRenew: (plan: EventPlan) => boolean) => Promise<void> {
+): (shouldRenew: ShouldRenew) => Promise<void> {
   const { services, store } = context;
   const { api, clock } = services;
-  const runGeocodes = createLookupRunner(context, async (plan) => ({
-    geocode: await fetchGeocode(api, plan),
-  }));
-  const runEstimates = createLookupRunner(context, async (plan) => ({
-    estimate: await fetchEstimate(api, plan, clock.getNow()),
-  }));
+  const runGeocodes = createLookupRunner(context, {
+    getRequestKey: ({ event, origin }) =>
+      `${getEndpointKey(origin?.endpoint ?? null)}/${event.locationText}`,
+    fetchResult: (plan) => fetchGeocode(api, plan),
+  });
+  const runEstimates = createLookupRunner(context, {
+    getRequestKey: (plan) => `${plan.route?.key}/${getArrivalAt(plan)}`,
+    fetchResult: (plan, now) => fetchEstimate(api, plan, now),
+  });
 
-  function listUpcomingPlans(): EventPlan[] {
-    if (!selectIsSignedIn(store.getState())) return [];
-    return selectEventPlans(store.getState()).filter(({ event }) => event.startAt > clock.getNow());
+  function isUpcoming({ event }: EventPlan): boolean {
+    return event.startAt > clock.getNow();
   }
 
-  /** Past events are included, because they can be the origin of an upcoming one. */
-  function listUnlocatedPlans(): EventPlan[] {
-    return listUpcomingPlans().length === 0
-      ? []
-      : selectEventPlans(store.getState()).filter((plan) => plan.needsGeocode);
+  function needsEstimate(plan: EventPlan, shouldRenew: ShouldRenew): boolean {
+    if (!plan.route || !isUpcoming(plan)) return false;
+    return lacksCurrentEstimate(plan) || shouldRenew(plan);
+  }
+
+  /** Returns no plans while signed out, which ends a lookup that is under way. */
+  function listPlans(planIds: string[]): EventPlan[] {
+    if (!selectIsSignedIn(store.getState())) return [];
+    return selectEventPlans(store.getState()).filter(({ id }) => planIds.includes(id));
+  }
+
+  /** Repeats, because each place is the next event's origin, which resolves its ambiguous name. */
+  async function geocodePlans(planIds: string[]): Promise<LookupResult[]> {
+    const plans = listPlans(planIds).filter((plan) => plan.needsGeocode);
+    if (plans.length === 0) return [];
+    const results = await runGeocodes(plans);
+    const failedIds = plans.filter((_, index) => results[index].error).map(({ id }) => id);
+    return [...results, ...(await geocodePlans(planIds.filter((id) => !failedIds.includes(id))))];
+  }
+
+  /** Resolves with false when no request of the batch reached the server. */
+  async function lookUpBatch(planIds: string[], shouldRenew: ShouldRenew): Promise<boolean> {
+    const geocodeResults = await geocodePlans(planIds);
+    const plans = listPlans(planIds).filter((plan) => needsEstimate(plan, shouldRenew));
+    const results = [...geocodeResults, ...(await runEstimates(plans))];
+    return results.length === 0 || results.some(({ error }) => !hasErrorCode(error, 'unreachable'));
+  }
+
+  function markLookupsFailed(planIds: string[], shouldRenew: ShouldRenew): void {
+    const failedIds = listPlans(planIds)
+      .filter((plan) => plan.needsGeocode || needsEstimate(plan, shouldRenew))
+      .map(({ id }) => id);
+    const lastLookup = { at: clock.getNow(), hasFailed: true };
+    const planRecords = store
+      .getState()
+      .planRecords.map((record) =>
+        failedIds.includes(record.id) ? { ...record, lastLookup } : record,
+      );
+    store.updateState({ planRecords });
   }
 
   return async (shouldRenew) => {
-    const renewedPlans = listUpcomingPlans().filter(
-      (plan) => !plan.lastLookup || shouldRenew(plan),
-    );
-    const renewedIds = new Set(renewedPlans.map(({ id }) => id));
-    for (let passIndex = 0; passIndex < GEOCODE_PASS_COUNT; passIndex++) {
-      if (!(await runGeocodes(listUnlocatedPlans()))) break;
+    const plans = selectEventPlans(store.getState());
+    if (!plans.some(isUpcoming)) return;
+    // Past events are included, because they can be the origin of an upcoming one.
+    const remainingIds = plans.map(({ id }) => id);
+    while (remainingIds.length > 0) {
+      const isReachable = await lookUpBatch(remainingIds.splice(0, BATCH_SIZE), shouldRenew);
+      if (!isReachable) return markLookupsFailed(remainingIds, shouldRenew);
     }
-    await runEstimates(
-      listUpcomingPlans().filter(
-        ({ id, route, estimate }) => route && (!estimate || renewedIds.has(id)),
-      ),
-    );
   };
 }

@@ -1,5 +1,6 @@
 import type { ControllerContext } from '~/features/controllerContext';
-import { hasErrorCode } from '~/services/api/ApiError';
+import { isUnexpectedError } from '~/services/api/ApiError';
+import type { AppState } from '~/state/appStore';
 import { selectIsSignedIn } from '~/state/selectors';
 import { createCalendarSync } from './calendarSync';
 import { createPlanLookup } from './planLookup';
@@ -8,28 +9,41 @@ import { createPlanLookup } from './planLookup';
 export interface ScheduleController {
   /** Reads the calendars and renews every estimate and the forecast at home. */
   refreshSchedule(): Promise<void>;
-  /** Like `refreshSchedule`, but renews only the estimates of `planIds`. */
+  /** Like `refreshSchedule`, but renews only stale estimates and those of `planIds`. */
   recheckPlans(planIds: string[]): Promise<void>;
   /** Fetches the places and estimates that an edit has left missing. */
   completePlans(): Promise<void>;
   setCalendarSelected(calendarId: string, selected: boolean): void;
 }
 
+function selectScheduleInputs({
+  settings,
+  savedPlaces,
+  commute,
+  permissions,
+}: AppState): unknown[] {
+  // A launch refreshes the schedule itself, so the first report of a grant is no change.
+  const calendarPermission = permissions.calendar ?? 'granted';
+  return [settings.isOnboardingComplete, settings.home, savedPlaces, commute, calendarPermission];
+}
+
 export function createScheduleController(context: ControllerContext): ScheduleController {
   const { services, store } = context;
   const syncEvents = createCalendarSync(context);
   const lookUpPlans = createPlanLookup(context);
+  let forecastRequestCount = 0;
 
   async function refreshHomeForecast(): Promise<void> {
     const { home } = store.getState().settings;
     if (!home || !selectIsSignedIn(store.getState())) return;
+    const requestNumber = ++forecastRequestCount;
     try {
       const fetchedAt = services.clock.getNow();
       const forecast = await services.api.getForecast(home, fetchedAt);
-      if (home === store.getState().settings.home)
+      if (requestNumber === forecastRequestCount && home === store.getState().settings.home)
         store.updateState({ homeForecast: { forecast, fetchedAt } });
     } catch (error) {
-      if (!hasErrorCode(error, 'unreachable'))
+      if (isUnexpectedError(error))
         services.logError('Failed to fetch the forecast at home', error);
     }
   }
@@ -40,8 +54,13 @@ export function createScheduleController(context: ControllerContext): ScheduleCo
   }
 
   store.watchState(
-    (state) => [state.settings.home, state.savedPlaces, state.commute, state.permissions.calendar],
-    () => recheckPlans([]),
+    (state) => state.settings.home,
+    () => store.updateState({ homeForecast: null }),
+  );
+  store.watchState(selectScheduleInputs, () => recheckPlans([]));
+  store.watchState(
+    (state) => state.settings.defaultBufferMin,
+    () => lookUpPlans((plan) => plan.chosenBufferMin === null),
   );
 
   return {
