@@ -13,6 +13,7 @@ import { addLocalDays, type LocalDate } from '~/domain/time/localDate';
 import { MINUTES_PER_DAY } from '~/domain/time/units';
 import { type CurrentTime, getToday, getWallTime } from '~/domain/time/zonedTime';
 import { groupNightsByDate } from '~/domain/trends/sleepDay';
+import { truncateText } from '~/services/api/truncateText';
 import type { AppState } from '~/state/appStore';
 import { selectEventPlans } from '~/state/selectors';
 
@@ -31,7 +32,7 @@ function formatIsoTime(at: number): string {
 
 function buildButlerEvent({ event, departure, mode }: EventPlan): ButlerEvent {
   return {
-    title: event.title.slice(0, MAX_BUTLER_TITLE_LENGTH),
+    title: truncateText(event.title, MAX_BUTLER_TITLE_LENGTH),
     startAt: formatIsoTime(event.startAt),
     endAt: formatIsoTime(event.endAt),
     isAllDay: event.kind === 'allDay',
