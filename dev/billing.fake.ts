@@ -22,6 +22,8 @@ const DURATION_DAYS: Record<ProductId, number> = {
 export class FakeBilling implements Billing {
   /** Any other value than `purchased` makes a purchase end without an entitlement. */
   purchaseStatus: PurchaseStatus = 'purchased';
+  /** False answers without a timer, for tests that flush promises instead of waiting. */
+  hasResponseDelay = true;
   private latestPurchase: Purchase | null = null;
   private isTrialUsed = false;
   private readonly clock: Clock;
@@ -31,13 +33,13 @@ export class FakeBilling implements Billing {
   }
 
   getProducts(): Promise<Product[]> {
-    return resolveAfterDelay(PRODUCTS);
+    return this.sendResponse(PRODUCTS);
   }
 
   purchase(productId: ProductId): Promise<PurchaseStatus> {
-    if (productId === 'trial' && this.isTrialUsed) return resolveAfterDelay('trialUsed');
+    if (productId === 'trial' && this.isTrialUsed) return this.sendResponse('trialUsed');
     if (this.purchaseStatus === 'purchased') this.grantProduct(productId);
-    return resolveAfterDelay(this.purchaseStatus);
+    return this.sendResponse(this.purchaseStatus);
   }
 
   restore(): Promise<BillingEntitlement> {
@@ -47,7 +49,7 @@ export class FakeBilling implements Billing {
   getEntitlement(): Promise<BillingEntitlement> {
     const purchase = this.latestPurchase;
     const premium = purchase !== null && purchase.expiresAt > this.clock.getNow();
-    return resolveAfterDelay({
+    return this.sendResponse({
       premium,
       source: premium ? purchase.source : 'none',
       expiresAt: premium ? new Date(purchase.expiresAt).toISOString() : null,
@@ -70,8 +72,9 @@ export class FakeBilling implements Billing {
   expirePurchase(): void {
     this.latestPurchase &&= { ...this.latestPurchase, expiresAt: this.clock.getNow() - HOUR_MS };
   }
-}
 
-function resolveAfterDelay<Value>(value: Value): Promise<Value> {
-  return new Promise((resolve) => setTimeout(() => resolve(value), RESPONSE_DELAY_MS));
+  private sendResponse<Value>(value: Value): Promise<Value> {
+    if (!this.hasResponseDelay) return Promise.resolve(value);
+    return new Promise((resolve) => setTimeout(() => resolve(value), RESPONSE_DELAY_MS));
+  }
 }
