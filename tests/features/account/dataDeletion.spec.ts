@@ -34,16 +34,17 @@ describe('deleteLocalData', () => {
     return app;
   }
 
-  it('leaves no record, although the calendar permission remains', async () => {
+  it('leaves the storage of a fresh install, although the calendar stays readable', async () => {
+    const freshApp = await createTestRuntime({ isFreshInstall: true });
+    await freshApp.runBackgroundTask();
     const app = await createRuntimeWithData();
 
     await app.accountController.deleteLocalData();
     await app.runBackgroundTask();
 
-    expect(Object.fromEntries(app.storage.valuesByKey)).toEqual({
-      schemaVersion: expect.any(String),
-      scheduledNotifications: '{}',
-    });
+    expect(app.storage.valuesByKey).toEqual(
+      new Map(freshApp.storage.valuesByKey).set('scheduledNotifications', '{}'),
+    );
   });
 
   it('cancels every notification', async () => {
