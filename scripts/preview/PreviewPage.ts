@@ -4,6 +4,8 @@ type Role = Parameters<Page['getByRole']>[0];
 
 /** A Tuesday evening. */
 const DEFAULT_START_TIME = '2027-01-12T22:50:00+09:00';
+/** Covers the replay of a whole night on a slow machine. */
+const ACTION_TIMEOUT_MS = 120_000;
 const HOLD_DURATION_MS = 1100;
 const PERMISSION_LABELS = ['マイクを許可', '通知を許可', 'カレンダーを許可', '位置情報を許可'];
 
@@ -14,6 +16,7 @@ export class PreviewPage {
 
   constructor(page: Page) {
     this.page = page;
+    page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     page.on('pageerror', (error) => this.consoleErrors.push(error.message));
     page.on(
       'console',
@@ -71,11 +74,14 @@ export class PreviewPage {
       await this.tapControl(label);
   }
 
-  /** Fills in the open sign-in screen with the mailed code. */
-  async submitSignIn(): Promise<void> {
+  async requestSignInCode(): Promise<void> {
     await this.fillField('メールアドレス', 'user@example.com');
     await this.tapControl('確認コードを送る');
     await this.getControl('確認コード', 'textbox').waitFor();
+  }
+
+  /** Enters the code that the dev server has mailed. */
+  async submitSignInCode(): Promise<void> {
     await this.fillField('確認コード', await this.runPanelControls('Show sign-in code'));
     await this.tapControl('ログインする');
   }
@@ -84,7 +90,8 @@ export class PreviewPage {
   async signInWithHome(): Promise<void> {
     await this.tapControl('設定');
     await this.tapControl('ログイン');
-    await this.submitSignIn();
+    await this.requestSignInCode();
+    await this.submitSignInCode();
     await this.tapControl(/^自宅/);
     await this.fillField('駅名・住所・施設名', '吉祥寺駅');
     await this.tapControl(/^吉祥寺駅/);

@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Colors } from './colors';
 import { useColors } from './useColors';
 
