@@ -5,7 +5,7 @@ type Role = Parameters<Page['getByRole']>[0];
 /** A Tuesday evening. */
 const DEFAULT_START_TIME = '2027-01-12T22:50:00+09:00';
 /** Covers the replay of a whole night on a slow machine. */
-const ACTION_TIMEOUT_MS = 120_000;
+const ACTION_TIMEOUT_MS = 60_000;
 const HOLD_DURATION_MS = 1100;
 const PERMISSION_LABELS = ['マイクを許可', '通知を許可', 'カレンダーを許可', '位置情報を許可'];
 

@@ -1,7 +1,7 @@
 export const BUTLER_TEXT = {
   subtitle: (date: string): string => `${date}の朝に向けた段取り`,
   lockedSubtitle: '明日の段取りを、今夜のうちに。',
-  periods: { tonight: '今夜のうちに', morning: '朝起きたら' },
+  periods: { tonight: '今夜のうちに', morning: '起きてから出発まで' },
   bedtime: '就寝',
   wake: '起床',
   leave: '出発',
