@@ -11,11 +11,14 @@ const CHOME_SUFFIX = new RegExp(`(?<=\\D)(?:${KANJI_NUMBER}|\\d+)丁目?$`);
 /** The coordinate ranges enclose Japan, so that swapped or empty cells are rejected. */
 const townRecordSchema = z.object({
   // A spreadsheet drops the leading zero of the codes of the first nine prefectures.
-  市区町村コード: z.string().regex(/^\d{4,5}$/),
-  大字町丁目名: z.string().min(1),
-  緯度: z.coerce.number().min(20).max(46),
-  経度: z.coerce.number().min(122).max(154),
+  市区町村コード: z.string().regex(/^\d{4,5}$/, 'a five-digit code'),
+  大字町丁目名: z.string().regex(/\p{L}/u, 'a town name'),
+  緯度: z.coerce.number('a latitude from 20 to 46').min(20).max(46),
+  経度: z.coerce.number('a longitude from 122 to 154').min(122).max(154),
 });
+type TownRecord = z.infer<typeof townRecordSchema>;
+
+const REQUIRED_COLUMN_NAMES = Object.keys(townRecordSchema.shape);
 
 /**
  * Imports one CSV file of 大字・町丁目レベル位置参照情報 and returns its row count.
@@ -32,25 +35,37 @@ export function importTowns(database: Database, bytes: Buffer): number {
     skipEmptyLines: true,
     skipRecordsWithEmptyValues: true,
     trim: true,
-    onRecord: (record, { lines }) => toImportedTown(record, lines),
+    onRecord: (record, { lines }) => toImportedTown(validateRecord(record, lines)),
   });
   if (towns.length === 0) throw new Error('The file has no town rows');
   createTownStore(database).replaceTowns(towns);
   return towns.length;
 }
 
-function validateHeader(columnNames: string[]): string[] {
-  const missingNames = Object.keys(townRecordSchema.shape).filter(
-    (name) => !columnNames.includes(name),
-  );
+function validateHeader(cells: string[]): string[] {
+  const columnNames = cells.map(normalizeCell);
+  const missingNames = REQUIRED_COLUMN_NAMES.filter((name) => !columnNames.includes(name));
   if (missingNames.length === 0) return columnNames;
   throw new Error(`The header in the first line lacks the columns ${missingNames.join(', ')}`);
 }
 
-function toImportedTown(record: unknown, lineNumber: number): ImportedTown {
-  const result = townRecordSchema.safeParse(record);
-  if (!result.success) throw new Error(`Line ${lineNumber}: ${z.prettifyError(result.error)}`);
-  const { 市区町村コード: code, 大字町丁目名: fullName, 緯度: lat, 経度: lon } = result.data;
+function normalizeCell(cell: string): string {
+  return cell.normalize('NFKC').trim();
+}
+
+function validateRecord(record: Record<string, string>, lineNumber: number): TownRecord {
+  const cells = REQUIRED_COLUMN_NAMES.map((name) => [name, normalizeCell(record[name])]);
+  const result = townRecordSchema.safeParse(Object.fromEntries(cells));
+  if (result.success) return result.data;
+  const [{ path, message }] = result.error.issues;
+  const columnName = String(path[0]);
+  throw new Error(
+    `Line ${lineNumber}: ${columnName} must be ${message}, received "${record[columnName]}"`,
+  );
+}
+
+function toImportedTown(record: TownRecord): ImportedTown {
+  const { 市区町村コード: code, 大字町丁目名: fullName, 緯度: lat, 経度: lon } = record;
   const name = fullName.replace(CHOME_SUFFIX, '');
   const chome = name === fullName ? 0 : parseInt(toSearchKey(fullName.slice(name.length)));
   return { municipalityCode: code.padStart(5, '0'), key: toTownKey(name), name, chome, lat, lon };

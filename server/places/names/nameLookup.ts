@@ -89,6 +89,6 @@ function getUnsuffixedStationEvidence(
 
 /** The written name of an interchange, such as なんば, is well known even when it is short. */
 function isCommonWord({ name, lineNames }: Station, key: string): boolean {
-  if (lineNames.length > 1 && key === toSearchKey(name)) return false;
-  return SURNAME_LIKE_KEY.test(key) || SHORT_PHONETIC_KEY.test(key);
+  if (lineNames.length === 1) return SURNAME_LIKE_KEY.test(key) || SHORT_PHONETIC_KEY.test(key);
+  return SHORT_PHONETIC_KEY.test(key) && key !== toSearchKey(name);
 }
