@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import whichPolygon from 'which-polygon';
 import type { Coordinate } from '@contracts/common';
 import { calculateDistanceKm } from './distance';
 import { sampleSegment } from './interpolation';
 import { PointIndex } from './PointIndex';
+import { PolygonIndex } from './PolygonIndex';
 
 /** A closed ring of [lon, lat] positions around one island. */
 export type Coastline = number[][];
@@ -27,25 +27,19 @@ export function loadLandMap(): LandMap {
 }
 
 export class LandMap {
-  private readonly findIsland: whichPolygon.Query<{ islandIndex: number }>;
+  private readonly islands: PolygonIndex;
   private readonly shorePoints: PointIndex<LandPoint>;
 
   constructor(coastlines: Coastline[]) {
-    this.findIsland = whichPolygon({
-      type: 'FeatureCollection',
-      features: coastlines.map((coastline, islandIndex) => ({
-        type: 'Feature',
-        properties: { islandIndex },
-        geometry: { type: 'Polygon', coordinates: [coastline] },
-      })),
-    });
-    this.shorePoints = new PointIndex(coastlines.flatMap(sampleCoastline));
+    const rings = coastlines.map((coastline) => coastline.map(([lon, lat]) => ({ lat, lon })));
+    this.islands = new PolygonIndex(rings);
+    this.shorePoints = new PointIndex(rings.flatMap(sampleCoastline));
   }
 
   /** Returns the nearest point on land, or undefined at sea and outside Japan. */
   snapToLand({ lat, lon }: Coordinate, radiusKm = SNAP_RADIUS_KM): LandPoint | undefined {
-    const island = this.findIsland([lon, lat]);
-    if (island) return { lat, lon, islandIndex: island.islandIndex };
+    const islandIndex = this.islands.findPolygon({ lat, lon });
+    if (islandIndex !== undefined) return { lat, lon, islandIndex };
     return this.shorePoints.findNearest({ lat, lon }, { maxCount: 1, radiusKm }).at(0);
   }
 
@@ -61,8 +55,7 @@ export class LandMap {
   }
 }
 
-function sampleCoastline(coastline: Coastline, islandIndex: number): LandPoint[] {
-  const vertices = coastline.map(([lon, lat]) => ({ lat, lon }));
+function sampleCoastline(vertices: Coordinate[], islandIndex: number): LandPoint[] {
   return vertices
     .slice(1)
     .flatMap((vertex, index) => sampleSegment(vertices[index], vertex, SAMPLE_STEP_KM))

@@ -5,9 +5,18 @@ export interface SearchLabel {
   cost: number;
 }
 
-/** The priority queue and best known costs of Dijkstra's algorithm. */
+interface QueueEntry<Label> {
+  label: Label;
+  minTotalCost: number;
+}
+
+function compareEntries(left: QueueEntry<unknown>, right: QueueEntry<unknown>): number {
+  return left.minTotalCost - right.minTotalCost;
+}
+
+/** The priority queue and best known costs of an A* search. */
 export class SearchFrontier<Label extends SearchLabel> {
-  private readonly queue = new TinyQueue<Label>([], (left, right) => left.cost - right.cost);
+  private readonly queue = new TinyQueue<QueueEntry<Label>>([], compareEntries);
   private readonly bestCosts: Float64Array;
 
   constructor(nodeCount: number) {
@@ -19,15 +28,17 @@ export class SearchFrontier<Label extends SearchLabel> {
     return cost < this.bestCosts[nodeIndex];
   }
 
-  pushLabel(label: Label): void {
+  /** `minCostToGoal` is the heuristic: a lower bound of the cost from the label's node onwards. */
+  pushLabel(label: Label, minCostToGoal: number): void {
     this.bestCosts[label.nodeIndex] = label.cost;
-    this.queue.push(label);
+    this.queue.push({ label, minTotalCost: label.cost + minCostToGoal });
   }
 
-  /** Returns the cheapest label that is not superseded, if it costs less than `maxCost`. */
+  /** Returns the most promising label that is not superseded, if it can beat `maxCost`. */
   popLabel(maxCost: number): Label | undefined {
-    for (let label = this.queue.pop(); label && label.cost < maxCost; label = this.queue.pop()) {
-      if (label.cost === this.bestCosts[label.nodeIndex]) return label;
+    let entry: QueueEntry<Label> | undefined;
+    while ((entry = this.queue.pop()) && entry.minTotalCost < maxCost) {
+      if (entry.label.cost === this.bestCosts[entry.label.nodeIndex]) return entry.label;
     }
     return undefined;
   }

@@ -33,6 +33,8 @@ const PEAK_WEIGHT_BY_HOUR: Record<DayType, Curve> = {
 };
 /** The approach road, toll gate and ramp at each end of an expressway. */
 const RAMP_MIN = 4;
+/** The night speed of an expressway, divided by its detour factor. */
+const MAX_STRAIGHT_LINE_KMH = 81;
 /** The minutes that a toll road must save, by the straight-line length of the trip. */
 const TOLL_PENALTY_MIN_BY_KM: Curve = [
   [10, 60],
@@ -51,6 +53,7 @@ export function findDrivingRoute(
   );
   const peakWeights = PEAK_WEIGHT_BY_HOUR[arrival.dayType];
   return findRoadRoute(network, origin, destination, {
+    bestPaceMinPerKm: minutesInHour / MAX_STRAIGHT_LINE_KMH,
     getMinutes(from, to, distanceKm, remainingMin) {
       const peakWeight = interpolateCurve(peakWeights, getHourOfDay(arrival.minute - remainingMin));
       const speedKmh =

@@ -18,6 +18,8 @@ export interface RoadSegment {
 
 /** How one mode of travel uses the roads. */
 export interface RoadProfile {
+  /** No route is faster than this many minutes per straight-line kilometre. */
+  bestPaceMinPerKm: number;
   /** `remainingMin` is the time from reaching `to` until the end of the trip. */
   getMinutes(from: RoadNode, to: RoadNode, distanceKm: number, remainingMin: number): number;
   /** Steers the choice of route and is not part of the travel time. Infinity forbids the edge. */
@@ -30,7 +32,7 @@ interface RoadLabel extends SearchLabel, RoadSegment {
   next?: RoadLabel;
 }
 
-/** Runs Dijkstra's algorithm backwards from `destination`; returns undefined without a route. */
+/** Runs an A* search backwards from `destination`; returns undefined without a route. */
 export function findRoadRoute(
   network: RoadNetwork,
   origin: Coordinate,
@@ -61,7 +63,8 @@ export function findRoadRoute(
   }
 
   const frontier = new SearchFrontier<RoadLabel>(network.nodes.length);
-  for (const node of destinationNodes) frontier.pushLabel(connectPoints(node, destination, node));
+  for (const node of destinationNodes)
+    frontier.pushLabel(connectPoints(node, destination, node), 0);
   const isDirect =
     calculateDistanceKm(origin, destination) < MAX_DIRECT_KM &&
     network.landMap.isOverLand(origin, destination);
@@ -77,7 +80,7 @@ export function findRoadRoute(
       const route = connectPoints(origin, node, node, label);
       if (route.cost < (best?.cost ?? Infinity)) best = route;
     }
-    relaxEdges(network, frontier, label, profile);
+    relaxEdges(network, frontier, label, origin, profile);
   }
   return best && listSegments(best);
 }
@@ -92,6 +95,7 @@ function relaxEdges(
   { nodes }: RoadNetwork,
   frontier: SearchFrontier<RoadLabel>,
   label: RoadLabel,
+  origin: Coordinate,
   profile: RoadProfile,
 ): void {
   const to = nodes[label.nodeIndex];
@@ -104,6 +108,7 @@ function relaxEdges(
     const expressway = from.expressway ?? to.expressway;
     frontier.pushLabel(
       prependSegment({ from, to, distanceKm, minutes, expressway }, nodeIndex, cost, label),
+      calculateDistanceKm(origin, from) * profile.bestPaceMinPerKm,
     );
   }
 }

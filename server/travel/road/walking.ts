@@ -10,6 +10,7 @@ export const WALK_MIN_PER_KM = 12.5;
 const MAX_WALKING_TRIP_MIN = minutesInDay;
 
 const WALKING_PROFILE: RoadProfile = {
+  bestPaceMinPerKm: WALK_MIN_PER_KM,
   getMinutes: (_from, _to, distanceKm) => distanceKm * WALK_MIN_PER_KM,
   getPenaltyMin: (from) => (from.expressway ? Infinity : 0),
 };

@@ -1,10 +1,13 @@
 import { minutesInHour } from 'date-fns/constants';
+import type { Coordinate } from '@contracts/common';
+import { calculateDistanceKm } from '@server/geo/distance';
 import { interpolateValue } from '@server/geo/interpolation';
 import type { ServiceTime } from '@server/travel/japanTime';
-import { SearchFrontier, type SearchLabel } from '@server/travel/SearchFrontier';
+import { SearchFrontier } from '@server/travel/SearchFrontier';
+import type { Alighting, RailJourney, Ride } from './journey';
 import { getOperatingHours, getServiceLevel, UNLIMITED_HOURS } from './serviceLevels';
 import type { Access } from './stationAccess';
-import { FARES, type Fare, type Hop, type Platform, type RailNetwork, type Service } from './types';
+import { FARES, type Fare, type Platform, type RailNetwork, type Service } from './types';
 import { calculateSlackMin, calculateWaitMin, deductSharedSlack } from './waiting';
 
 /** Penalties steer the choice of route and are not part of the travel time. */
@@ -12,8 +15,14 @@ const TRANSFER_PENALTY_MIN = 1;
 const SURCHARGE_PENALTY_MIN = 30;
 /** How much earlier than needed the last train of the day may arrive. */
 const MAX_EARLY_ARRIVAL_MIN = 45;
+/** No train covers a straight-line kilometre faster. */
+const BEST_PACE_MIN_PER_KM = 0.23;
+/** About 50 km. */
+const METROPOLITAN_RANGE_DEG = 0.5;
 
 export interface RailQuery {
+  origin: Coordinate;
+  destination: Coordinate;
   originAccess: Map<Platform, Access>;
   destinationAccess: Map<Platform, Access>;
   arrival: ServiceTime;
@@ -22,40 +31,8 @@ export interface RailQuery {
   getDelayMin?: (platform: Platform, remainingMin: number) => number;
 }
 
-/** The rest of a journey from the moment of leaving a train. */
-interface Alighting {
-  cost: number;
-  /** Minutes from this moment to the arrival time. */
-  remainingMin: number;
-  /** The slack in the waits of the later rides. */
-  slackMin: number;
-  next: { transferMin: number; ride: Ride } | { access: Access };
-}
-
-/** The rest of a journey from the moment of reaching the platform of `firstHop`. */
-export interface Ride extends SearchLabel {
-  firstHop: Hop;
-  lastHop: Hop;
-  fare: Fare;
-  trainType: string;
-  headwayMin: number;
-  waitMin: number;
-  /** Includes `delayMin`. */
-  rideMin: number;
-  delayMin: number;
-  /** Time to spare after the ride, because it is the last of the day. */
-  earlyArrivalMin: number;
-  alighting: Alighting;
-}
-
-export interface RailJourney {
-  cost: number;
-  access: Access;
-  firstRide: Ride;
-}
-
 /**
- * Dijkstra's algorithm from the destination backwards, so that the time of day is known at every
+ * An A* search from the destination backwards, so that the time of day is known at every
  * step. An edge is a whole ride, because its wait depends on its least frequent section.
  */
 export class RailSearch {
@@ -73,9 +50,10 @@ export class RailSearch {
     };
   }
 
-  findJourney(): RailJourney | undefined {
-    if (this.query.originAccess.size === 0) return undefined;
-    for (const [platform, access] of this.query.destinationAccess) {
+  /** Returns the cheapest journey, if it costs less than `maxCost`. */
+  findJourney(maxCost: number): RailJourney | undefined {
+    const { originAccess, destinationAccess } = this.query;
+    for (const [platform, access] of destinationAccess) {
       this.addAlighting(platform, {
         cost: access.cost,
         remainingMin: access.minutes,
@@ -83,26 +61,41 @@ export class RailSearch {
         next: { access },
       });
     }
+    const minAccessCost = Math.min(...[...originAccess.values()].map((access) => access.cost));
     let best: RailJourney | undefined;
+    let bestCost = maxCost;
     let ride: Ride | undefined;
-    while ((ride = this.frontier.popLabel(best?.cost ?? Infinity))) {
-      const access = this.query.originAccess.get(ride.firstHop.from);
-      if (access && ride.cost + access.cost < (best?.cost ?? Infinity)) {
-        best = { cost: ride.cost + access.cost, access, firstRide: ride };
+    while ((ride = this.frontier.popLabel(bestCost - minAccessCost))) {
+      const access = originAccess.get(ride.firstHop.from);
+      if (access && ride.cost + access.cost < bestCost) {
+        bestCost = ride.cost + access.cost;
+        best = { access, firstRide: ride };
       }
       this.addTransfers(ride);
     }
     return best;
   }
 
+  private isBoardingUseful(platform: Platform): boolean {
+    if (platform.interchange === 'intercity') return true;
+    const { origin, destination, originAccess } = this.query;
+    return (
+      (platform.interchange === 'metropolitan' &&
+        (isInMetropolitanRange(platform, origin) ||
+          isInMetropolitanRange(platform, destination))) ||
+      originAccess.has(platform)
+    );
+  }
+
   private addTransfers(ride: Ride): void {
     const { waitMin, rideMin, earlyArrivalMin, alighting } = ride;
     const remainingMin = waitMin + rideMin + earlyArrivalMin + alighting.remainingMin;
+    const slackMin = calculateSlackMin(waitMin) + alighting.slackMin;
     for (const { platform, minutes } of ride.firstHop.from.transfers) {
       this.addAlighting(platform, {
         cost: ride.cost + minutes + TRANSFER_PENALTY_MIN,
         remainingMin: minutes + remainingMin,
-        slackMin: calculateSlackMin(waitMin) + alighting.slackMin,
+        slackMin,
         next: { transferMin: minutes, ride },
       });
     }
@@ -133,7 +126,7 @@ export class RailSearch {
     const { peakWeight, frequencyFactor } = getServiceLevel(arrival.dayType, dueMinute);
     const alightingCost = calculateAlightingCost(fare, alighting);
     const lastHop = hops[lastHopIndex];
-    const isShinkansen = lastHop.to.lineName.endsWith('新幹線');
+    const isShinkansen = fare === 'surcharge' && lastHop.to.lineName.endsWith('新幹線');
 
     let runMin = 0;
     let delayMin = 0;
@@ -151,6 +144,7 @@ export class RailSearch {
       if (trainsPerHour === 0 || rideMin > availableMin) return;
       headwayMin = Math.max(headwayMin, minutesInHour / (trainsPerHour * frequencyFactor));
       trainType = hop.trainType || trainType;
+      if (!this.isBoardingUseful(hop.from)) continue;
       const waitMin = Math.min(
         deductSharedSlack(calculateWaitMin(headwayMin, isShinkansen), alighting.slackMin),
         availableMin - rideMin,
@@ -158,22 +152,32 @@ export class RailSearch {
       const cost = alightingCost + waitMin + rideMin + earlyArrivalMin;
       const nodeIndex = hop.from.index;
       if (!this.frontier.isImprovement(nodeIndex, cost)) continue;
-      this.frontier.pushLabel({
-        nodeIndex,
-        cost,
-        firstHop: hop,
-        lastHop,
-        fare,
-        trainType,
-        headwayMin,
-        waitMin,
-        rideMin,
-        delayMin,
-        earlyArrivalMin,
-        alighting,
-      });
+      this.frontier.pushLabel(
+        {
+          nodeIndex,
+          cost,
+          firstHop: hop,
+          lastHop,
+          fare,
+          trainType,
+          headwayMin,
+          waitMin,
+          rideMin,
+          delayMin,
+          earlyArrivalMin,
+          alighting,
+        },
+        calculateDistanceKm(this.query.origin, hop.from) * BEST_PACE_MIN_PER_KM,
+      );
     }
   }
+}
+
+function isInMetropolitanRange(platform: Platform, place: Coordinate): boolean {
+  return (
+    Math.abs(platform.lat - place.lat) < METROPOLITAN_RANGE_DEG &&
+    Math.abs(platform.lon - place.lon) < METROPOLITAN_RANGE_DEG
+  );
 }
 
 /** Consecutive surcharge trains count as one ticket. */

@@ -1,5 +1,5 @@
 import type { TravelLeg } from '@contracts/travel';
-import type { RailJourney, Ride } from './RailSearch';
+import type { RailJourney, Ride } from './journey';
 import type { Access } from './stationAccess';
 import type { Platform } from './types';
 

@@ -26,30 +26,45 @@ export function planTransit(
   const arrival = getServiceTime(trip.arrivalAt);
   const start = findStationAccess(networks, origin, arrival);
   const end = findStationAccess(networks, destination, arrival);
-  const query = { originAccess: start.byPlatform, destinationAccess: end.byPlatform, arrival };
-  const journey = new RailSearch(networks.rail, { ...query, getDelayMin }).findJourney();
-  const isInBusRange =
-    calculateDistanceKm(origin, destination) < Math.max(start.busRadiusKm, end.busRadiusKm);
+  const query = {
+    origin,
+    destination,
+    originAccess: start.byPlatform,
+    destinationAccess: end.byPlatform,
+    arrival,
+  };
+  const busRadiusKm = Math.max(start.busRadiusKm, end.busRadiusKm);
+  const isInBusRange = calculateDistanceKm(origin, destination) < busRadiusKm;
   const bus = isInBusRange ? findBusAccess(networks.road, origin, destination, arrival) : undefined;
-  const busCost = bus?.cost ?? Infinity;
+  const isConnected = hasSharedComponent(query);
 
-  if (journey && journey.cost < busCost) {
+  const journey =
+    isConnected &&
+    new RailSearch(networks.rail, { ...query, getDelayMin }).findJourney(bus?.cost ?? Infinity);
+  if (journey) {
     const legs = buildJourneyLegs(journey);
     return planWalkWithin(networks, trip, sumMinutes(legs)) ?? legs;
   }
   const walkLegs = planWalkWithin(networks, trip, MAX_WALK_MIN);
   if (walkLegs) return walkLegs;
-  const anyHourSearch = new RailSearch(networks.rail, { ...query, ignoresOperatingHours: true });
-  const needsTrain = (anyHourSearch.findJourney()?.cost ?? Infinity) < busCost;
-  if (needsTrain || (bus && !isWithinBusHours(bus, arrival))) {
-    throw new HttpError('no_service', 'No train or bus reaches destination by arrivalTime');
-  }
-  return bus && [buildAccessLeg('目的地まで', bus)];
+  if (!bus && !isConnected) return undefined;
+  if (bus && isBusRunning(networks, query, bus)) return [buildAccessLeg('目的地まで', bus)];
+  throw new HttpError('no_service', 'No train or bus reaches destination by arrivalTime');
 }
 
-function isWithinBusHours(bus: Access, { minute }: ServiceTime): boolean {
-  const { firstDepartureMinute, lastArrivalMinute } = LOCAL_BUS_HOURS;
-  return minute - bus.minutes >= firstDepartureMinute && minute <= lastArrivalMinute;
+function hasSharedComponent({ originAccess, destinationAccess }: RailQuery): boolean {
+  const components = new Set([...originAccess.keys()].map((platform) => platform.component));
+  return [...destinationAccess.keys()].some((platform) => components.has(platform.component));
+}
+
+/** A bus is not assumed to replace a train that would be better, but does not run at that hour. */
+function isBusRunning({ rail }: TravelNetworks, query: RailQuery, bus: Access): boolean {
+  const { minute } = query.arrival;
+  return (
+    minute - bus.minutes >= LOCAL_BUS_HOURS.firstDepartureMinute &&
+    minute <= LOCAL_BUS_HOURS.lastArrivalMinute &&
+    !new RailSearch(rail, { ...query, ignoresOperatingHours: true }).findJourney(bus.cost)
+  );
 }
 
 function planWalkWithin(

@@ -1,16 +1,10 @@
-import { calculateDistanceKm } from '@server/geo/distance';
 import { PointIndex } from '@server/geo/PointIndex';
 import { loadLines, type Line } from '@server/rail/lines';
-import { WALK_MIN_PER_KM } from '@server/travel/road/walking';
 import { readConnections } from './connections';
+import { linkPlatforms } from './platformGraph';
 import { buildHops, readServices, reverseHops } from './serviceTables';
 import { readThroughServices } from './throughServices';
-import type { Platform, RailNetwork, Service } from './types';
-
-const TRANSFER_RADIUS_KM = 0.6;
-const MIN_TRANSFER_MIN = 5;
-/** Stairs and ticket gates, in addition to the walk between the two platforms. */
-const TRANSFER_OVERHEAD_MIN = 1.5;
+import type { Hop, Platform, RailNetwork, Service } from './types';
 
 export function loadRailNetwork(): RailNetwork {
   const platforms: Platform[] = [];
@@ -30,11 +24,7 @@ export function loadRailNetwork(): RailNetwork {
   }
   const servedPlatforms = platforms.filter((platform) => platform.arrivals.length > 0);
   const platformIndex = new PointIndex(servedPlatforms);
-  for (const platform of servedPlatforms) {
-    platform.transfers = platformIndex
-      .findNearest(platform, { radiusKm: TRANSFER_RADIUS_KM })
-      .map((other) => ({ platform: other, minutes: calculateTransferMin(platform, other) }));
-  }
+  linkPlatforms(servedPlatforms, platformIndex);
   return { platforms, platformIndex };
 }
 
@@ -44,13 +34,15 @@ function addPlatforms(
   line: Line,
   { isRail }: Pick<Platform, 'isRail'>,
 ): Platform[] {
-  const linePlatforms = line.stops.map(({ name, lat, lon }, stopIndex) => ({
+  const linePlatforms = line.stops.map(({ name, lat, lon }, stopIndex): Platform => ({
     name,
     lat,
     lon,
     index: platforms.length + stopIndex,
     lineName: line.name,
     isRail,
+    interchange: 'none',
+    component: 0,
     arrivals: [],
     transfers: [],
   }));
@@ -61,13 +53,22 @@ function addPlatforms(
 /** A loop is unrolled to two laps, so that a ride can pass the stop at which its table starts. */
 function addArrivals({ hops, fare }: Service): void {
   const previousLap = hops[0].from === hops.at(-1)?.to ? hops : [];
-  const service = { hops: [...previousLap, ...hops], fare };
+  const service = { hops: [...previousLap, ...hops].map(copyHop), fare };
   hops.forEach((hop, index) => {
     hop.to.arrivals.push({ service, hopIndex: previousLap.length + index });
   });
 }
 
-function calculateTransferMin(from: Platform, to: Platform): number {
-  const walkMin = calculateDistanceKm(from, to) * WALK_MIN_PER_KM;
-  return Math.max(MIN_TRANSFER_MIN, TRANSFER_OVERHEAD_MIN + walkMin);
+/** Spread syntax gives hops many hidden classes in V8, which slows the search; a literal gives one. */
+function copyHop(hop: Hop): Hop {
+  return {
+    from: hop.from,
+    to: hop.to,
+    trainType: hop.trainType,
+    minutes: hop.minutes,
+    peakMinutes: hop.peakMinutes,
+    reversePeakMinutes: hop.reversePeakMinutes,
+    trainsPerHour: hop.trainsPerHour,
+    peakTrainsPerHour: hop.peakTrainsPerHour,
+  };
 }
