@@ -34,6 +34,7 @@ export async function startSmtpSink(onMail?: (mail: ReceivedMail) => void): Prom
   const smtpServer = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
+    greetingDelay: 0,
     disabledCommands: ['STARTTLS'],
     onMailFrom(_address, _session, acknowledge) {
       acknowledge(isAvailable ? null : new Error('The SMTP sink is unavailable'));
@@ -47,8 +48,10 @@ export async function startSmtpSink(onMail?: (mail: ReceivedMail) => void): Prom
     },
   });
   await once(smtpServer.listen(0, LOOPBACK_HOST), 'listening');
-  // A client that is killed mid-mail resets its connection, which must not end this process.
-  smtpServer.on('error', (error) => console.warn(`SMTP sink: ${error.message}`));
+  smtpServer.on('error', (error: NodeJS.ErrnoException) => {
+    // A client that is killed mid-mail resets its connection, which is no fault of the sink.
+    if (error.code !== 'ECONNRESET') console.warn(`SMTP sink: ${error.message}`);
+  });
   const { port } = smtpServer.server.address() as AddressInfo;
   return {
     url: `smtp://${LOOPBACK_HOST}:${port}`,

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 import { join } from 'node:path';
@@ -91,9 +92,12 @@ describe('termination', () => {
 
   it('loses no acknowledged session when it is killed during writes', async () => {
     const tokens: string[] = [];
-    const signIns = Array.from({ length: 40 }, async (_, index) => {
-      tokens.push(await server.signIn(`user${index}@example.com`));
-      if (tokens.length === 10) await server.stop('SIGKILL');
+    // Each client signs in until its request fails, so writes are in flight at the kill.
+    const signIns = Array.from({ length: 8 }, async () => {
+      for (;;) {
+        tokens.push(await server.signIn(`${randomUUID()}@example.com`));
+        if (tokens.length === 20) await server.stop('SIGKILL');
+      }
     });
     await Promise.allSettled(signIns);
 
@@ -103,7 +107,7 @@ describe('termination', () => {
     );
     database.close();
 
-    expect(tokens.length).toBeGreaterThanOrEqual(10);
+    expect(tokens.length).toBeGreaterThanOrEqual(20);
     expect(lostTokens).toEqual([]);
   });
 });
