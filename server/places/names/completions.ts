@@ -8,6 +8,7 @@ import { getRankDistanceKm, isNearOrigin, selectNearest } from '@server/places/r
 import { removeSectionPrefixes } from '@server/places/text/searchKey';
 import { isGenericName } from '@server/places/text/vocabulary';
 import type { Station } from '@server/rail/stations';
+import { MAX_NAME_LENGTH } from './nameMentions';
 
 const MAX_COUNT_PER_KIND = 5;
 const MIN_TOWN_PREFIX_LENGTH = 2;
@@ -26,6 +27,7 @@ export function findCompletions(
   origin: Coordinate | undefined,
 ): Place[] {
   const prefix = segments.join('').replace(UNFINISHED_INPUT, '');
+  if (prefix.length > MAX_NAME_LENGTH) return [];
   const places = [
     completeStations,
     completeLandmarks,

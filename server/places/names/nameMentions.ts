@@ -17,13 +17,15 @@ export interface NameMentions {
 export const MAX_NAME_LENGTH = 30;
 const MAX_NAME_SEGMENT_COUNT = 4;
 const MAX_MENTION_COUNT = 6;
+const MAX_SEGMENT_COUNT = 12;
 
 /** Finds the names that fill whole segments, apart from a floor, room or exit at their end. */
 export function findNameMentions(gazetteer: Gazetteer, segments: string[]): NameMentions {
   const mentions: NamedPlaces[] = [];
   const otherSegments: string[] = [];
+  const segmentCount = Math.min(segments.length, MAX_SEGMENT_COUNT);
   let index = 0;
-  while (index < segments.length && mentions.length < MAX_MENTION_COUNT) {
+  while (index < segmentCount && mentions.length < MAX_MENTION_COUNT) {
     const [segment, ...nextSegments] = segments.slice(index, index + MAX_NAME_SEGMENT_COUNT);
     const stationText = removeRailLinePrefix(segment);
     const lineKey = findLineKey(segments, index);

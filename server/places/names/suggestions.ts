@@ -10,6 +10,7 @@ import { lookUpName } from './nameLookup';
 import { MAX_NAME_LENGTH } from './nameMentions';
 
 const MAX_SEGMENT_COUNT = 4;
+const MAX_TOWN_COUNT = 3;
 const MIN_EMBEDDED_NAME_LENGTH = 2;
 const BRANCH_SUFFIX =
   /(?:[東西南北]口|前)?(?:[支本]?店|[支本]社|営業所|事務所|オフィス|会場|教室|校|キャンパス)$/;
@@ -39,9 +40,12 @@ function findTownsByName(
   key: string,
   origin: Coordinate | undefined,
 ): Place[] {
-  return selectNearest(towns.findByKey(key), ({ position }) => position, origin).map((town) =>
-    toTownPlace(townLocator.refineTown(town)),
-  );
+  return selectNearest(
+    towns.findByKey(key),
+    ({ position }) => position,
+    origin,
+    MAX_TOWN_COUNT,
+  ).map((town) => toTownPlace(townLocator.refineTown(town)));
 }
 
 /** Finds the longest name before a branch suffix, or else at the start of `segment`. */

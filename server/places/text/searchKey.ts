@@ -18,6 +18,8 @@ const ADDRESS_KANJI_NUMBER = new RegExp(
 const SEGMENT_SEPARATOR = /[^\p{L}\p{N}-]+|(?<!\d)-|-(?!\d)|(?<=\d-\d+)(?=[^\d-])/u;
 /** Spellings with and without these are both in use: 霞が関, 市ケ谷 and 市谷, 四ツ谷 and 四谷. */
 const OPTIONAL_PARTICLE = /[ケガ](?![駅字])(?=[一-鿿])|(?<=[一-鿿])ツ(?=[一-鿿])/g;
+/** Most names have none of these and are their own key, which shortens the loading of the tables. */
+const FOLDABLE_CHARACTER = new RegExp(`[^一-鿿]|${NUMERAL}|${VARIANT_CHARACTER.source}`);
 
 /** Unifies character width, case, kana, variant kanji and the numbers of an address. */
 export function foldSpelling(text: string): string {
@@ -40,7 +42,7 @@ export function toSearchSegments(text: string): string[] {
 }
 
 export function toSearchKey(name: string): string {
-  return toSearchSegments(name).join('');
+  return FOLDABLE_CHARACTER.test(name) ? toSearchSegments(name).join('') : name;
 }
 
 /** Addresses include or omit the prefixes 大字 and 字 freely. */

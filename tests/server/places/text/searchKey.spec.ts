@@ -11,6 +11,15 @@ it.each([
   expect(toSearchKey(name)).toBe(expectedKey);
 });
 
+it('gives each kanji the same key as a name and within a text', () => {
+  const kanji = Array.from({ length: 0x9fff - 0x4e00 + 1 }, (_, index) =>
+    String.fromCharCode(0x4e00 + index),
+  );
+  const names = kanji.map((character) => `${character}条`);
+
+  expect(names.map(toSearchKey)).toEqual(toSearchSegments(names.join(' ')));
+});
+
 it('keeps a numeral that is part of a name', () => {
   expect(toSearchKey('六本木')).toBe('六本木');
 });
