@@ -16,7 +16,7 @@ export function LightningBolt({ x, groundY, scale }: LightningBoltProps): ReactE
   const color = SKY_DETAIL_COLORS.lightning;
   return (
     <G transform={`translate(${x} ${groundY}) scale(${scale})`}>
-      <Glow x={4} y={-112} radius={120} color={color} opacity={0.42} />
+      <Glow x={10} y={-120} radius={72} color={color} opacity={0.34} />
       <G fill="none" stroke={color} strokeLinecap="round" strokeLinejoin="round">
         <Path d={TRUNK_PATH} strokeWidth={9} strokeOpacity={0.06} />
         <Path d={TRUNK_PATH} strokeWidth={4.5} strokeOpacity={0.14} />

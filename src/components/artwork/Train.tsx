@@ -30,7 +30,7 @@ export function Train({ frontX, railY, scale, bodyColor, windowColor }: TrainPro
   return (
     <G transform={`translate(${frontX} ${railY}) scale(${scale})`}>
       <Path d={WHEELS} fill={PALETTE.indigo900} />
-      <Stroke d="M-66 -35l-8-6 9-6m-5 0h11" color={bodyColor} width={1.4} />
+      <Stroke d="M-66 -35l-8-6 9-6m-5 0h11" color={PALETTE.indigo800} width={1.4} />
       <Path d={CARS} fill={bodyColor} />
       <Path d={`${WINDOWS}M-25 -27h11q6 4 9 11h-20Z`} fill={windowColor} />
       <Stroke d="M-366 -10H-2" color={PALETTE.teal400} width={2.5} />

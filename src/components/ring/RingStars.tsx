@@ -40,7 +40,7 @@ export function RingStars({ starCount }: { starCount: number }): ReactElement {
         fill="none"
         stroke={colors.fieldBorder}
         strokeWidth={0.6}
-        strokeOpacity={0.55}
+        strokeOpacity={0.8}
       />
       {STAR_PATHS.slice(0, starCount).map((path, index) => (
         <EarnedStar key={path} index={index} animatedCount={animatedCount} />

@@ -19,7 +19,7 @@ export function Landscape({ colors, isMountainVisible }: LandscapeProps): ReactE
     <>
       {isMountainVisible && (
         <>
-          <GradientPath d={HORIZON_PATHS.mountain} colors={[colors.cloud.shade, far, haze]} />
+          <GradientPath d={HORIZON_PATHS.mountain} colors={[townColor, far, haze]} />
           <Path d={HORIZON_PATHS.snowCap} fill={colors.cloud.highlight} />
           <Path d={HORIZON_PATHS.snowCap} fill={colors.glow} fillOpacity={0.25} />
           <Path d={HORIZON_PATHS.mountainShadow} fill={townColor} fillOpacity={0.18} />

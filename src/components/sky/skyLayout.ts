@@ -7,7 +7,7 @@ const HORIZON_HEIGHT = 66;
 
 /** A full-screen sky has buttons at the bottom. A lake there keeps the landscape above them. */
 const MIN_HEIGHT_WITH_LAKE = 500;
-const LAKE_HEIGHT_RATIO = 0.29;
+const LAKE_HEIGHT_RATIO = 0.27;
 
 /** Keeps the sun and the moon to the right of the text and below the header button. */
 const CELESTIAL_RIGHT_INSET = 56;
