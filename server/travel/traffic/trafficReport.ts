@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { coordinateSchema, dateTimeSchema } from '@contracts/common';
+import { coordinateSchema } from '@contracts/common';
 
 const MAX_TRAVEL_TIME_FACTOR = 10;
 const MAX_DELAY_MIN = 600;
@@ -8,9 +8,21 @@ const MAX_ENTRY_COUNT = 1000;
 const areaSchema = z.strictObject({ ...coordinateSchema.shape, radiusKm: z.number().positive() });
 export type TrafficArea = z.infer<typeof areaSchema>;
 
+/** Also accepts a space for the T and an offset without a colon, as SQL and `date +%z` write them. */
+const timeSchema = z
+  .string()
+  .trim()
+  .overwrite((time) => time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'Expected a time with an offset, such as 2027-06-16T07:00:00+09:00',
+    }),
+  );
+
 /** An entry without `area` applies nationwide. */
 const scopeSchema = z
-  .strictObject({ area: areaSchema.optional(), startTime: dateTimeSchema, endTime: dateTimeSchema })
+  .strictObject({ area: areaSchema.optional(), startTime: timeSchema, endTime: timeSchema })
   .refine(({ startTime, endTime }) => Date.parse(startTime) < Date.parse(endTime), {
     path: ['endTime'],
     message: 'endTime must be later than startTime',
