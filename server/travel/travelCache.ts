@@ -1,4 +1,4 @@
-import { SqliteError } from 'better-sqlite3';
+import type { SqliteError } from 'better-sqlite3';
 import type { TravelResponse } from '@contracts/travel';
 import { computeHash } from '@server/auth/computeHash';
 import type { Database } from '@server/database/openDatabase';
@@ -54,7 +54,7 @@ function runOptionalWrite(database: Database, write: () => void): void {
   try {
     write();
   } catch (error) {
-    if (!(error instanceof SqliteError && error.code.startsWith('SQLITE_BUSY'))) throw error;
+    if ((error as InstanceType<SqliteError>).code !== 'SQLITE_BUSY') throw error;
   } finally {
     database.exec(`PRAGMA busy_timeout = ${busyTimeoutMs}; PRAGMA synchronous = ${synchronous}`);
   }
