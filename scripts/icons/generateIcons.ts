@@ -3,14 +3,14 @@ import path from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import { encode } from 'fast-png';
 import { CLOUD_MASKS, CLOUD_SHAPES, CLOUD_TEXTURE_SIZE } from '~/components/sky/cloudShapes';
-import { APP_ICONS, type AppIcon } from './appIcons';
+import { ICON_DRAWINGS, type IconDrawing } from './iconDrawings';
 import { CLOUD_DEFINITIONS } from './cloudDefinitions';
 import { renderCloud } from './renderCloud';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/images');
 const PNG_OPTIONS = { zlib: { level: 9 } } as const;
 
-function encodeIcon({ svg, isOpaque }: AppIcon): Uint8Array {
+function encodeIcon({ svg, isOpaque }: IconDrawing): Uint8Array {
   const image = new Resvg(svg, { font: { loadSystemFonts: false } }).render();
   if (!isOpaque) return image.asPng();
   const rgb = image.pixels.filter((_, index) => index % 4 !== 3);
@@ -29,7 +29,7 @@ function writeImage(name: string, png: Uint8Array): void {
   console.log(`Wrote ${name}.png (${png.length} bytes)`);
 }
 
-for (const icon of APP_ICONS) writeImage(icon.name, encodeIcon(icon));
+for (const icon of ICON_DRAWINGS) writeImage(icon.name, encodeIcon(icon));
 
 for (const shape of CLOUD_SHAPES) {
   const masks = renderCloud(CLOUD_DEFINITIONS[shape]);

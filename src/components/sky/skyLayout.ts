@@ -13,6 +13,9 @@ const LAKE_HEIGHT_RATIO = 0.27;
 const CELESTIAL_RIGHT_INSET = 56;
 const CELESTIAL_TOP_INSET = 144;
 
+/** A full-screen sky has no header button, and keeps the sun and the moon above its centred text. */
+const CELESTIAL_TOP_RATIO = 0.13;
+
 export interface SkyLayout {
   width: number;
   height: number;
@@ -45,6 +48,9 @@ export function calculateSkyLayout(width: number, height: number): SkyLayout {
     horizonY: heightAboveLake - HORIZON_HEIGHT * scale,
     hasLake,
     heightAboveLake,
-    celestialCenter: { x: width - CELESTIAL_RIGHT_INSET * scale, y: CELESTIAL_TOP_INSET * scale },
+    celestialCenter: {
+      x: width - CELESTIAL_RIGHT_INSET * scale,
+      y: hasLake ? CELESTIAL_TOP_RATIO * height : CELESTIAL_TOP_INSET * scale,
+    },
   };
 }

@@ -29,3 +29,7 @@ test.each(SCREEN_SIZES)(
     expect(calculateSkyLayout(width, height).horizonY / height).toBeLessThan(0.66);
   },
 );
+
+test.each(SCREEN_SIZES)('a screen of %i by %i keeps the moon above its text', (width, height) => {
+  expect(calculateSkyLayout(width, height).celestialCenter.y / height).toBeLessThan(0.15);
+});

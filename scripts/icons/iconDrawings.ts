@@ -12,7 +12,7 @@ const ADAPTIVE_MARGIN = LOGO_SIZE / 4;
 /** Crops the silhouette to 22 dp of Android's 24 dp status bar icon. */
 const NOTIFICATION_MARGIN = -11;
 
-export interface AppIcon {
+export interface IconDrawing {
   name: string;
   svg: string;
   /** The App Store rejects an icon that has an alpha channel. */
@@ -51,7 +51,7 @@ const SILHOUETTE = `
   <path fill="none" stroke="white" stroke-width="5" stroke-linecap="round" stroke-linejoin="round"
     d="M17 62.5Q38 58 50 70Q62 58 83 62.5M21 71Q39 68 50 79Q61 68 79 71"/>`;
 
-export const APP_ICONS: AppIcon[] = [
+export const ICON_DRAWINGS: IconDrawing[] = [
   { name: 'icon', svg: buildSvg(1024, SQUARE_LOGO), isOpaque: true },
   { name: 'adaptive-icon', svg: buildSvg(1024, drawShapes(LOGO_FOREGROUND), ADAPTIVE_MARGIN) },
   {

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { Resvg } from '@resvg/resvg-js';
-import { APP_ICONS } from '@scripts/icons/appIcons';
+import { ICON_DRAWINGS } from '@scripts/icons/iconDrawings';
 
 const PNG_COLOR_TYPE_OFFSET = 25;
 const PNG_COLOR_TYPE_RGB = 2;
 
 /** Returns the pixels that are not transparent, with coordinates relative to the centre. */
 function renderVisiblePixels(iconName, sizePx) {
-  const { svg } = APP_ICONS.find(({ name }) => name === iconName);
+  const { svg } = ICON_DRAWINGS.find(({ name }) => name === iconName);
   const { pixels } = new Resvg(svg, {
     fitTo: { mode: 'width', value: sizePx },
     font: { loadSystemFonts: false },
