@@ -35,7 +35,9 @@ function scrollViews(page: Page, fraction: 0 | 1): Promise<boolean> {
   return page.evaluate((position) => {
     const views = [...document.querySelectorAll('div')].filter(
       (view) =>
-        view.scrollHeight > view.clientHeight && getComputedStyle(view).overflowY === 'auto',
+        view.scrollHeight > view.clientHeight &&
+        getComputedStyle(view).overflowY === 'auto' &&
+        !view.closest('[aria-hidden="true"]'),
     );
     views.forEach((view) => (view.scrollTop = position * view.scrollHeight));
     return views.length > 0;

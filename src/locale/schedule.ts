@@ -36,6 +36,7 @@ export const SCHEDULE_TEXT = {
   online: 'オンライン',
   started: '開始時刻を過ぎました',
   noEvents: '予定はありません',
+  noCalendar: 'カレンダーの予定がここに並びます',
   refresh: '予定を更新',
   leaveBy: (time: string): string => `${time} までに出発`,
   timeUntilDeparture: (duration: string): string => `出発まであと${duration}`,

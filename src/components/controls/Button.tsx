@@ -45,7 +45,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant]]}
     >
       {isBusy ? (

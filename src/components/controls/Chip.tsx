@@ -18,7 +18,7 @@ export function Chip({ label, spokenLabel, role, isSelected, onPress }: ChipProp
       role={role}
       aria-label={spokenLabel}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
       <AppText variant="label" color={isSelected ? 'onAccent' : 'secondaryText'} isCentered>

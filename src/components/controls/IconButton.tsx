@@ -24,7 +24,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, isTinted && styles.tinted]}
     >
       <Icon name={icon} size={isTinted ? 'medium' : 'large'} color="accent" />

@@ -8,16 +8,21 @@ import {
 } from 'react-native';
 import { OPACITY, SIZE } from '~/theme/tokens';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** Called without the press event. */
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A pressable with the minimum target size and the pressed and disabled appearance. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable({ onPress, style, disabled, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={() => {
+        onPress();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -58,7 +58,7 @@ export function ListRow({
     );
   }
   return (
-    <Touchable onPress={() => onPress()} style={styles.row} {...accessibilityProps}>
+    <Touchable onPress={onPress} style={styles.row} {...accessibilityProps}>
       {content}
     </Touchable>
   );

@@ -3,6 +3,7 @@ import { RefreshControl, SectionList, StyleSheet, View, type ViewStyle } from 'r
 import { Card } from '~/components/Card';
 import { IconLabel } from '~/components/IconLabel';
 import { Section } from '~/components/list/Section';
+import { useAppState } from '~/hooks/useRuntime';
 import { SCHEDULE_TEXT } from '~/locale/schedule';
 import { LIST_WINDOW_SIZE, SPACE } from '~/theme/tokens';
 import { useColors } from '~/theme/useColors';
@@ -32,6 +33,9 @@ export function PlanList({
   onOpenPlan,
 }: PlanListProps): ReactNode {
   const colors = useColors();
+  const emptyLabel = useAppState(({ permissions }) =>
+    permissions.calendar === 'granted' ? SCHEDULE_TEXT.noEvents : SCHEDULE_TEXT.noCalendar,
+  );
   return (
     <SectionList
       sections={sections}
@@ -43,7 +47,7 @@ export function PlanList({
         <View style={styles.sectionFooter}>
           {section.data.length === 0 && (
             <Card>
-              <IconLabel icon="calendar" label={SCHEDULE_TEXT.noEvents} />
+              <IconLabel icon="calendar" label={emptyLabel} />
             </Card>
           )}
         </View>
