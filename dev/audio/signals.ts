@@ -7,7 +7,7 @@ import {
   normalizeLevel,
 } from './synthesis';
 
-const { exp, max, min, round, sqrt } = Math;
+const { exp, floor, max, min, round, sqrt } = Math;
 
 export interface SignalOptions {
   sampleRate: number;
@@ -137,7 +137,8 @@ export function mixSignal(target: Float32Array, signal: Float32Array, offsetSamp
 export function convertToPcm(signal: Float32Array): Int16Array {
   const samples = new Int16Array(signal.length);
   for (let index = 0; index < signal.length; index++) {
-    samples[index] = round(PCM_MAX * max(-1, min(1, signal[index])));
+    // Math.round branches on the fraction, which makes it several times slower on noise.
+    samples[index] = floor(PCM_MAX * max(-1, min(1, signal[index])) + 0.5);
   }
   return samples;
 }

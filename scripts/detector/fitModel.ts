@@ -1,0 +1,168 @@
+import {
+  NECESSARY_CONDITIONS,
+  type ScoreModel,
+  type ScoreName,
+  type WeightedSum,
+} from '~/domain/audio/classifier';
+import type { FeatureName } from '~/domain/audio/features/measureFeatures';
+import { computeSum } from '~/domain/audio/signal/statistics';
+import type { Example } from './examples';
+import { fitLogisticRegression, type Observation } from './logisticRegression';
+
+/** Share of the total weight that a score's positive examples get. */
+const POSITIVE_SHARE = 0.3;
+const SIGNIFICANT_DIGITS = 4;
+
+interface ScoreDefinition {
+  positiveLabels: Example['label'][];
+  /** Weaker bursts of a positive clip are left out: in a snoring clip they are exhalations. */
+  minProminence: number;
+  featureNames: FeatureName[];
+}
+
+export const LABEL_WEIGHTS: Record<Example['label'], number> = {
+  snore: 2,
+  breathing: 2,
+  talk: 1,
+  movement: 1,
+  noise: 1,
+};
+
+export const SCORE_DEFINITIONS: Record<ScoreName, ScoreDefinition> = {
+  snore: {
+    positiveLabels: ['snore'],
+    minProminence: 0.5,
+    featureNames: [
+      'lengthDeviation',
+      'pulseLengthDeviation',
+      'sustain',
+      'temporalCentroid',
+      'trebleJitter',
+      'bassTrebleCorrelation',
+      'bassDb',
+      'lowMidDb',
+      'midDb',
+      'highMidDb',
+      'trebleDb',
+      'flatnessDb',
+      'lowResonance',
+      'highResonance',
+      'tonality',
+      'formantStability',
+      'voicedShare',
+      'flutter',
+      'roughness',
+      'impulsiveness',
+    ],
+  },
+  talk: {
+    positiveLabels: ['talk'],
+    minProminence: 0.3,
+    featureNames: [
+      'lengthDeviation',
+      'attackDb',
+      'modulationDepth',
+      'syllableRate',
+      'trebleJitter',
+      'bassTrebleCorrelation',
+      'flux',
+      'diversity',
+      'centroidMovement',
+      'resonance',
+      'speechPitchShare',
+      'highPitchShare',
+      'pitchMovement',
+      'roughness',
+      'bassDb',
+    ],
+  },
+  movement: {
+    positiveLabels: ['movement'],
+    minProminence: 0.3,
+    featureNames: [
+      'lengthDeviation',
+      'attackDb',
+      'temporalCentroid',
+      'modulationDepth',
+      'trebleJitter',
+      'resonance',
+      'lowResonance',
+      'highResonance',
+      'tonality',
+      'formantStability',
+      'voicedShare',
+      'speechPitchShare',
+      'flutter',
+      'roughness',
+      'impulsiveness',
+    ],
+  },
+  breath: {
+    positiveLabels: ['snore', 'breathing'],
+    minProminence: 0,
+    featureNames: [
+      'lengthDeviation',
+      'pulseLengthDeviation',
+      'sustain',
+      'attackDb',
+      'temporalCentroid',
+      'modulationDepth',
+      'trebleJitter',
+      'bassTrebleCorrelation',
+      'lowMidDb',
+      'midDb',
+      'flatnessDb',
+      'resonance',
+      'highResonance',
+      'tonality',
+      'formantStability',
+      'flux',
+      'highPitchShare',
+      'flutter',
+      'impulsiveness',
+    ],
+  },
+};
+
+function roundWeight(value: number): number {
+  return Number(value.toPrecision(SIGNIFICANT_DIGITS));
+}
+
+export function fitScore(name: ScoreName, examples: readonly Example[]): WeightedSum {
+  const { positiveLabels, minProminence, featureNames } = SCORE_DEFINITIONS[name];
+
+  function listObservations(isPositive: boolean, totalWeight: number): Observation[] {
+    const members = examples.filter(
+      ({ label, features, prominence }) =>
+        positiveLabels.includes(label) === isPositive &&
+        (!isPositive || prominence >= minProminence) &&
+        NECESSARY_CONDITIONS[name](features),
+    );
+    const weights = members.map(({ label, weight }) => weight * LABEL_WEIGHTS[label]);
+    const scale = totalWeight / computeSum(weights);
+    return members.map(({ features }, index) => ({
+      inputs: featureNames.map((featureName) => features[featureName]),
+      isPositive,
+      weight: scale * weights[index],
+    }));
+  }
+
+  const { bias, coefficients } = fitLogisticRegression([
+    ...listObservations(true, POSITIVE_SHARE),
+    ...listObservations(false, 1 - POSITIVE_SHARE),
+  ]);
+  const entries = featureNames.map((featureName, index) => [
+    featureName,
+    roundWeight(coefficients[index]),
+  ]);
+  return { bias: roundWeight(bias), weights: Object.fromEntries(entries) };
+}
+
+export function fitModel(examples: readonly Example[]): ScoreModel {
+  return {
+    snore: fitScore('snore', examples),
+    talk: fitScore('talk', examples),
+    movement: fitScore('movement', examples),
+    breath: fitScore('breath', examples),
+  };
+}

@@ -1,0 +1,86 @@
+import type { Burst } from '~/domain/audio/bursts';
+import { HOP_SEC } from '~/domain/audio/signal/spectrum';
+import {
+  measureAttackDb,
+  measureBassTrebleCorrelation,
+  measureBreathLengthDeviation,
+  measureCrestDb,
+  measureModulationDepth,
+  measureSustain,
+  measureSyllableRate,
+  measureTemporalCentroid,
+  measureTrebleJitter,
+} from './envelope';
+import { buildSegment, type Segment } from './segment';
+import {
+  measureCentroidMovement,
+  measureDiversity,
+  measureFlux,
+  measureFormantStability,
+} from './spectralChange';
+import {
+  measureBandShare,
+  measureBandShareDb,
+  measureFlatnessDb,
+  measureResonance,
+  measureTonality,
+} from './spectralShape';
+import {
+  measureHighPitchShare,
+  measurePitchMovement,
+  measureSpeechPitchShare,
+  measureVoicedShare,
+} from './voicing';
+import { measureFlutter, measureImpulsiveness, measureRoughness } from './waveform';
+
+const FEATURE_FUNCTIONS = {
+  durationSec: ({ whole }) => whole.frames.length * HOP_SEC,
+  voiceBandShare: ({ whole }) => measureBandShare(whole, 125, 4000),
+  lengthDeviation: ({ whole }) => measureBreathLengthDeviation(whole),
+  crestDb: ({ whole }) => measureCrestDb(whole),
+  attackDb: ({ whole }) => measureAttackDb(whole),
+  modulationDepth: ({ whole }) => measureModulationDepth(whole),
+  syllableRate: ({ whole }) => measureSyllableRate(whole),
+  trebleJitter: ({ whole }) => measureTrebleJitter(whole),
+  bassTrebleCorrelation: ({ whole }) => measureBassTrebleCorrelation(whole),
+  flux: ({ whole }) => measureFlux(whole),
+  diversity: ({ whole }) => measureDiversity(whole),
+  centroidMovement: ({ whole }) => measureCentroidMovement(whole),
+  resonance: ({ whole }) => measureResonance(whole, 0, 6000),
+  speechPitchShare: ({ whole }) => measureSpeechPitchShare(whole),
+  highPitchShare: ({ whole }) => measureHighPitchShare(whole),
+  pitchMovement: ({ whole }) => measurePitchMovement(whole),
+  pulseSec: ({ pulse }) => pulse.frames.length * HOP_SEC,
+  lowFrequencyShare: ({ pulse }) => measureBandShare(pulse, 0, 1000),
+  pulseLengthDeviation: ({ pulse }) => measureBreathLengthDeviation(pulse),
+  sustain: ({ pulse }) => measureSustain(pulse),
+  temporalCentroid: ({ pulse }) => measureTemporalCentroid(pulse),
+  bassDb: ({ pulse }) => measureBandShareDb(pulse, 50, 125),
+  lowMidDb: ({ pulse }) => measureBandShareDb(pulse, 275, 500),
+  midDb: ({ pulse }) => measureBandShareDb(pulse, 1000, 2000),
+  highMidDb: ({ pulse }) => measureBandShareDb(pulse, 2000, 3500),
+  trebleDb: ({ pulse }) => measureBandShareDb(pulse, 3500, 6000),
+  flatnessDb: ({ pulse }) => measureFlatnessDb(pulse),
+  lowResonance: ({ pulse }) => measureResonance(pulse, 200, 1000),
+  highResonance: ({ pulse }) => measureResonance(pulse, 1000, 5000),
+  tonality: ({ pulse }) => measureTonality(pulse),
+  formantStability: ({ pulse }) => measureFormantStability(pulse),
+  voicedShare: ({ pulse }) => measureVoicedShare(pulse),
+  flutter: ({ pulse }) => measureFlutter(pulse),
+  roughness: ({ pulse }) => measureRoughness(pulse),
+  impulsiveness: ({ pulse }) => measureImpulsiveness(pulse),
+} satisfies Record<string, (segments: { whole: Segment; pulse: Segment }) => number>;
+
+export type FeatureName = keyof typeof FEATURE_FUNCTIONS;
+export type Features = Record<FeatureName, number>;
+
+/** Every feature is a duration or a ratio, so none depends on the microphone's gain. */
+export function measureFeatures(burst: Burst): Features {
+  const segments = { whole: buildSegment(burst.frames), pulse: buildSegment(burst.pulseFrames) };
+  return Object.fromEntries(
+    Object.entries(FEATURE_FUNCTIONS).map(([name, measureFeature]) => [
+      name,
+      measureFeature(segments),
+    ]),
+  ) as Features;
+}

@@ -1,0 +1,51 @@
+import { computeSum } from './statistics';
+
+const { PI, abs, ceil, cos, floor, max, sin } = Math;
+
+/** Zero crossings of the sinc kernel on each side of its centre. */
+const LOBE_COUNT = 2;
+const PHASE_COUNT = 64;
+
+export interface Resampler {
+  /** Returns the number of input samples that `outputLength` output samples require. */
+  getInputLength(outputLength: number): number;
+  /** Resamples the start of `input`. Keeps no state between calls. */
+  resampleBlock(input: Int16Array, outputLength: number): Float64Array;
+}
+
+function createKernel(tapCount: number, phase: number, lobeLength: number): number[] {
+  const taps = Array.from({ length: tapCount }, (_, index) => {
+    const angle = (PI * (index + 1 - tapCount / 2 - phase)) / lobeLength;
+    if (angle === 0) return 1;
+    if (abs(angle) >= PI * LOBE_COUNT) return 0;
+    return (sin(angle) / angle) * cos(angle / (2 * LOBE_COUNT)) ** 2;
+  });
+  const gain = computeSum(taps);
+  return taps.map((tap) => tap / gain);
+}
+
+/** Returns a polyphase resampler with a Hann-windowed sinc kernel. */
+export function createResampler(inputRate: number, outputRate: number): Resampler {
+  const rateRatio = inputRate / outputRate;
+  const lobeLength = max(rateRatio, 1);
+  const tapCount = 2 * ceil(LOBE_COUNT * lobeLength);
+  const kernels = Array.from({ length: PHASE_COUNT }, (_, index) =>
+    createKernel(tapCount, index / PHASE_COUNT, lobeLength),
+  );
+  return {
+    getInputLength: (outputLength) => floor((outputLength - 1) * rateRatio) + tapCount,
+    resampleBlock(input, outputLength) {
+      const output = new Float64Array(outputLength);
+      for (let index = 0; index < outputLength; index++) {
+        const position = index * rateRatio;
+        // `| 0` truncates without a function call, which Hermes does not inline.
+        const start = position | 0;
+        const kernel = kernels[((position - start) * PHASE_COUNT) | 0];
+        let sum = 0;
+        for (let tap = 0; tap < tapCount; tap++) sum += kernel[tap] * input[start + tap];
+        output[index] = sum;
+      }
+      return output;
+    },
+  };
+}
