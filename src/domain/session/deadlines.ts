@@ -20,7 +20,7 @@ export const LATE_TAP_LIMIT_MIN = 60;
 /** A process that was suspended until this long after a deadline no longer rings for it. */
 const LATE_RING_LIMIT_MIN = 60;
 
-/** A target that a change of time zone has skipped is announced until it is this old. */
+/** A target that a change of the clock or the time zone has skipped still rings until it is this old. */
 const SKIPPED_TARGET_LIMIT_MIN = 180;
 
 /** A killed session without an alarm resumes only this soon after its last sample. */
@@ -46,16 +46,16 @@ export function findOverdueOccurrence(
   return occurrence && occurrence.targetAt <= now ? occurrence : null;
 }
 
-/** Returns the occurrence that still lies ahead in `previousTimeZone` but has passed at `time`. */
-export function findOccurrenceSkippedByTravel(
+/** Returns the occurrence that lay ahead at `previousTime` and has passed at `time`. */
+export function findSkippedOccurrence(
   alarm: Alarm,
-  previousTimeZone: string,
+  previousTime: CurrentTime,
   time: CurrentTime,
 ): Occurrence | null {
-  if (previousTimeZone === time.timeZone) return null;
-  const expected = findNextOccurrence([alarm], time.now, previousTimeZone);
   const overdue = findOverdueOccurrence([alarm], time, SKIPPED_TARGET_LIMIT_MIN);
-  return expected && overdue && isSameOccurrence(expected, overdue) ? overdue : null;
+  if (!overdue) return null;
+  const expected = findNextOccurrence([alarm], previousTime.now, previousTime.timeZone);
+  return expected && isSameOccurrence(expected, overdue) ? overdue : null;
 }
 
 /** Returns when a session that has not rung ends at the latest. */
@@ -79,8 +79,10 @@ export function listTravelEvents(
   previousTimeZone: string,
   time: CurrentTime,
 ): SessionEvent[] {
+  if (previousTimeZone === time.timeZone) return [];
+  const previousTime = { now: time.now, timeZone: previousTimeZone };
   return alarms
-    .flatMap((alarm) => findOccurrenceSkippedByTravel(alarm, previousTimeZone, time) ?? [])
+    .flatMap((alarm) => findSkippedOccurrence(alarm, previousTime, time) ?? [])
     .filter((occurrence) => !hasRung(session, occurrence))
     .map((occurrence) => ({ type: 'alarmDue', at: time.now, occurrence }));
 }

@@ -1,7 +1,7 @@
 import { type Alarm, isOneTimeAlarm } from '~/domain/alarm/alarm';
 import { isSameOccurrence, iterateOccurrences, type Occurrence } from '~/domain/alarm/occurrence';
 import type { EventPlan } from '~/domain/departure/eventPlan';
-import { findOccurrenceSkippedByTravel, getLatestWakeAt } from '~/domain/session/deadlines';
+import { findSkippedOccurrence, getLatestWakeAt } from '~/domain/session/deadlines';
 import { RING_TIMEOUT_MIN, type SleepSession } from '~/domain/session/sleepSession';
 import { MINUTE_MS } from '~/domain/time/units';
 import type { CurrentTime } from '~/domain/time/zonedTime';
@@ -72,9 +72,9 @@ function listLateBackups(
   { alarms, notificationTimeZone }: NotificationInput,
   time: CurrentTime,
 ): PlannedNotification[] {
-  if (!notificationTimeZone) return [];
+  const previousTime = { now: time.now, timeZone: notificationTimeZone ?? time.timeZone };
   return alarms.flatMap((alarm) => {
-    const occurrence = findOccurrenceSkippedByTravel(alarm, notificationTimeZone, time);
+    const occurrence = findSkippedOccurrence(alarm, previousTime, time);
     return occurrence ? { ...buildBackup(alarm, occurrence, time.timeZone), purpose: 'late' } : [];
   });
 }

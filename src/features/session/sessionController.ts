@@ -5,6 +5,7 @@ import {
   findFollowedOccurrence,
   findOverdueOccurrence,
   findRecoveryEvent,
+  findSkippedOccurrence,
   hasExpiredWhileSuspended,
   LATE_TAP_LIMIT_MIN,
   listTravelEvents,
@@ -17,6 +18,7 @@ import {
   type SessionEvent,
   type SleepSession,
 } from '~/domain/session/sleepSession';
+import type { CurrentTime } from '~/domain/time/zonedTime';
 import type { ControllerContext } from '~/features/controllerContext';
 import type { AmbientController } from '~/features/sounds/ambientController';
 import type { PreviewController } from '~/features/sounds/previewController';
@@ -41,6 +43,10 @@ interface SessionDependencies {
   ringer: Ringer;
   ambientController: AmbientController;
   previewController: PreviewController;
+}
+
+interface DeadlineCheck extends CurrentTime {
+  isForeground: boolean;
 }
 
 function dismissRungOccurrences(alarms: readonly Alarm[], session: SleepSession): Alarm[] {
@@ -69,7 +75,11 @@ export function createSessionController(
   // Audio starts only in the foreground, so a background launch leaves a stored session untouched.
   let hasBeenInForeground = false;
   let hasPendingAlarmTap = false;
-  let lastCheck = { ...getCurrentTime(clock), isForeground: false };
+  let lastCheck: DeadlineCheck = {
+    now: clock.getNow(),
+    timeZone: store.getState().notificationTimeZone ?? clock.getTimeZone(),
+    isForeground: false,
+  };
 
   function activateSession(session: SleepSession): void {
     previewController.stopPreview();
@@ -113,9 +123,22 @@ export function createSessionController(
     return isDue ? { type: 'alarmDue', at: now, occurrence } : null;
   }
 
-  function ringOverdueAlarm(limitMin: number): void {
+  function ringOverdueAlarm(previousCheck: DeadlineCheck): void {
+    const { alarms } = store.getState();
     const time = getCurrentTime(clock);
-    const occurrence = findOverdueOccurrence(store.getState().alarms, time, limitMin);
+    // A target that passed in the background has had its notification.
+    const previousTime = previousCheck.isForeground
+      ? previousCheck
+      : { ...previousCheck, now: time.now };
+    const limitMin = hasPendingAlarmTap ? LATE_TAP_LIMIT_MIN : RING_TIMEOUT_MIN;
+    const [occurrence] = alarms
+      .flatMap(
+        (alarm) =>
+          findOverdueOccurrence([alarm], time, limitMin) ??
+          findSkippedOccurrence(alarm, previousTime, time) ??
+          [],
+      )
+      .sort((left, right) => left.targetAt - right.targetAt);
     if (!occurrence) return;
     // The session starts just before the target, so that other overdue alarms join this ring.
     const session = createSleepSession(services.createId(), occurrence.targetAt - 1, false);
@@ -150,23 +173,23 @@ export function createSessionController(
     if (session) activateSession(session);
   }
 
-  /** Handles a suspension or a change of time zone since `lastCheck`. */
-  function handleTimeJump(): void {
+  /** Handles a suspension or a change of time zone since the previous check. */
+  function handleTimeJump({ now, timeZone, isForeground }: DeadlineCheck): void {
     const { session, alarms } = store.getState();
     if (!session) return;
     const time = getCurrentTime(clock);
-    if (!lastCheck.isForeground && hasExpiredWhileSuspended(session, alarms, lastCheck.now, time))
+    if (!isForeground && hasExpiredWhileSuspended(session, alarms, now, time))
       closeExpiredSession();
-    else listTravelEvents(session, alarms, lastCheck.timeZone, time).forEach(dispatchEvent);
+    else listTravelEvents(session, alarms, timeZone, time).forEach(dispatchEvent);
   }
 
   function checkDeadlines(): void {
     if (!hasBeenInForeground) return;
     const { isForeground } = store.getState();
-    handleTimeJump();
+    const previousCheck = lastCheck;
     lastCheck = { ...getCurrentTime(clock), isForeground };
-    if (isForeground && !store.getState().session)
-      ringOverdueAlarm(hasPendingAlarmTap ? LATE_TAP_LIMIT_MIN : RING_TIMEOUT_MIN);
+    handleTimeJump(previousCheck);
+    if (isForeground && !store.getState().session) ringOverdueAlarm(previousCheck);
     if (isForeground) hasPendingAlarmTap = false;
     dispatchDueEvents();
   }
