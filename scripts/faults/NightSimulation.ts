@@ -8,6 +8,7 @@ import { FAULTS } from './faults';
 import type { Exemption, Invariant, InvariantContext } from './invariants/invariant';
 import { createKeepsSamples } from './invariants/keepsSamples';
 import { createRestoresLevels } from './invariants/restoresLevels';
+import { createRingsAfterSnooze } from './invariants/ringsAfterSnooze';
 import { createRingsByTarget } from './invariants/ringsByTarget';
 import { createStaysDismissed } from './invariants/staysDismissed';
 import { OperatingSystem } from './OperatingSystem';
@@ -95,6 +96,7 @@ export class NightSimulation {
   private addInvariants(context: InvariantContext): void {
     this.invariants.push(
       ...context.expectedRings.map((expectedRing) => createRingsByTarget(context, expectedRing)),
+      createRingsAfterSnooze(context),
       createStaysDismissed(context),
       createRestoresLevels(context),
     );

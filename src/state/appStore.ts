@@ -42,6 +42,10 @@ function readState(records: RecordStore): AppState {
   return { ...Object.fromEntries(entries), storageStatus: records.getStatus() };
 }
 
+function hasChanges(changes: Partial<AppState>, state: AppState): boolean {
+  return (Object.keys(changes) as FieldName[]).some((name) => changes[name] !== state[name]);
+}
+
 function listRecordChanges(changes: Partial<AppState>, state: AppState): RecordChange[] {
   const names = Object.keys(changes) as FieldName[];
   return names.flatMap((name) => FIELDS[name].listChanges(changes[name], state[name]));
@@ -58,6 +62,7 @@ export function createAppStore(records: RecordStore): AppStore {
       setState(changes);
     },
     updateState(changes) {
+      if (!hasChanges(changes, store.getState())) return;
       for (const { key, value } of listRecordChanges(changes, store.getState()))
         records.queueRecord(key, value);
       setState(changes);

@@ -16,7 +16,7 @@ function countReportedMinutes({ app }: OperatingSystem): number | null {
 export function createKeepsSamples(context: InvariantContext): Invariant {
   const { system, queue, expectedRings, reportFailure } = context;
   const { clock } = system.devices;
-  let expectedMinuteCount = 0;
+  let signalMinuteCount = 0;
   let signalStartMs: number | null = null;
   let interruptionCount = 0;
   let hasWindowOpened = false;
@@ -30,8 +30,7 @@ export function createKeepsSamples(context: InvariantContext): Invariant {
     interruptionCount = system.killCount + system.clockChanges.length;
     const isInterrupted = interruptionCount > previousCount;
     if (signalStartMs !== null && (isInterrupted || !hasSignal)) {
-      const minuteCount = Math.floor((queue.elapsedMs - signalStartMs) / MINUTE_MS);
-      expectedMinuteCount += minuteCount - (isInterrupted ? 1 : 0);
+      signalMinuteCount += Math.floor((queue.elapsedMs - signalStartMs) / MINUTE_MS);
       signalStartMs = null;
     }
     if (hasSignal) signalStartMs ??= queue.elapsedMs;
@@ -49,6 +48,7 @@ export function createKeepsSamples(context: InvariantContext): Invariant {
     },
     checkMorning() {
       const minuteCount = countReportedMinutes(system);
+      const expectedMinuteCount = signalMinuteCount - interruptionCount;
       if (minuteCount === null) reportLoss('the night has no report');
       else if (minuteCount < expectedMinuteCount)
         reportLoss(`the report has ${minuteCount} samples, expected ${expectedMinuteCount}`);

@@ -6,7 +6,7 @@ import type { Exemption, Invariant, InvariantContext } from './invariant';
 /** A ring at zero volume and a notification that capture mutes are not audible. */
 const AUDIBLE_TIMEOUT_MS = MINUTE_MS;
 
-function findExemption(system: OperatingSystem, targetAt: number): Exemption | null {
+export function findRingExemption(system: OperatingSystem, targetAt: number): Exemption | null {
   const { permissions, systemVolume } = system.devices;
   const isVolumeFixedAtZero = systemVolume.volume === 0 && systemVolume.ignoresWrites;
   const canPlay = system.canPlaySound() && !isVolumeFixedAtZero;
@@ -47,7 +47,7 @@ export function createRingsByTarget(
           reportFailure(`${alarmId} is late`, 'timeZoneChangedWhileNotRunning');
         return;
       }
-      exemption ??= findExemption(system, targetAt);
+      exemption ??= findRingExemption(system, targetAt);
       audibleDeadlineMs = Math.min(audibleDeadlineMs, queue.elapsedMs + AUDIBLE_TIMEOUT_MS);
       isSettled = !hasSignal || queue.elapsedMs >= audibleDeadlineMs;
       if (!isSettled) return;

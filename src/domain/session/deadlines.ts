@@ -1,3 +1,4 @@
+import { lruMemoize } from 'reselect';
 import type { Alarm } from '~/domain/alarm/alarm';
 import {
   findNextOccurrence,
@@ -26,13 +27,16 @@ const SKIPPED_TARGET_LIMIT_MIN = 180;
 /** A killed session without an alarm resumes only this soon after its last sample. */
 const RESUME_WITHOUT_ALARM_LIMIT_MIN = 30;
 
+/** The session and its ambient sound ask every second, with arguments that rarely change. */
+const listSessionOccurrences = lruMemoize(listNextOccurrences, { maxSize: 2 });
+
 /** Returns the occurrence that wakes a session which starts at `startedAt`. */
 export function findFollowedOccurrence(
   alarms: readonly Alarm[],
   startedAt: number,
   timeZone: string,
 ): Occurrence | null {
-  const occurrence = findNextOccurrence(alarms, startedAt, timeZone);
+  const occurrence = listSessionOccurrences(alarms, startedAt, timeZone).at(0);
   return occurrence && occurrence.targetAt <= startedAt + DAY_MS ? occurrence : null;
 }
 
@@ -101,7 +105,7 @@ export function findDeadlineEvent(
   const sessionLimitAt = startedAt + MAX_SESSION_MIN * MINUTE_MS;
   if (state === 'recording' && now >= sessionLimitAt) return { type: 'finish', at: sessionLimitAt };
 
-  const occurrence = listNextOccurrences(alarms, startedAt, timeZone).find(
+  const occurrence = listSessionOccurrences(alarms, startedAt, timeZone).find(
     (next) => next.targetAt <= now && !hasRung(session, next),
   );
   if (occurrence) return { type: 'alarmDue', at: now, occurrence };

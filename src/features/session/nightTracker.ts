@@ -40,6 +40,10 @@ export function createNightTracker(context: ControllerContext): NightTracker {
     }
   }
 
+  function saveProgress(): void {
+    if (recorder) nightRepository.saveRecording(recorder.getRecording());
+  }
+
   function saveReport(session: SleepSession): void {
     const recording = getRecording(session);
     nightRepository.saveRecording(recording);
@@ -63,9 +67,9 @@ export function createNightTracker(context: ControllerContext): NightTracker {
   }
 
   ticker.subscribeToSeconds(updateStallStatus);
-  ticker.subscribeToMinutes(() => {
-    if (recorder) nightRepository.saveRecording(recorder.getRecording());
-  });
+  ticker.subscribeToMinutes(saveProgress);
+  // After a phone call, a suspended process can be killed without running again.
+  store.watchState((state) => state.isForeground, saveProgress);
   store.watchState(
     (state) => state.playingAmbientId,
     (soundId) => recorder?.setPlaybackSound(soundId),
