@@ -1,3 +1,4 @@
+import { getStatement } from '@server/database/getStatement';
 import type { Database } from '@server/database/openDatabase';
 import { HttpError } from '@server/http/HttpError';
 import { deleteSignInCodes } from './signInCodeStore';
@@ -16,9 +17,10 @@ export function findOrCreateAccount(database: Database, email: string, now: numb
 
 /** Throws `unauthorized` when a concurrent request has deleted the account. */
 export function readAccountEmail(database: Database, accountId: number): string {
-  const account = database
-    .prepare<[number], { email: string }>('SELECT email FROM accounts WHERE id = ?')
-    .get(accountId);
+  const account = getStatement<[number], { email: string }>(
+    database,
+    'SELECT email FROM accounts WHERE id = ?',
+  ).get(accountId);
   if (!account) throw new HttpError('unauthorized', 'The account was deleted');
   return account.email;
 }

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
+import { getStatement } from '@server/database/getStatement';
 import type { Database } from '@server/database/openDatabase';
 import { computeHash } from './computeHash';
 
@@ -20,12 +21,11 @@ export function createSession(database: Database, accountId: number, now: number
 /** Returns the account ID of `token` and extends its session; null if it is unknown or expired. */
 export function resumeSession(database: Database, token: string, now: number): number | null {
   const tokenHash = computeHash(token);
-  const session = database
-    .prepare<[string, number], { accountId: number; expiresAt: number }>(
-      `SELECT account_id AS accountId, expires_at AS expiresAt
-       FROM sessions WHERE token_hash = ? AND expires_at > ?`,
-    )
-    .get(tokenHash, now);
+  const session = getStatement<[string, number], { accountId: number; expiresAt: number }>(
+    database,
+    `SELECT account_id AS accountId, expires_at AS expiresAt
+     FROM sessions WHERE token_hash = ? AND expires_at > ?`,
+  ).get(tokenHash, now);
   if (!session) return null;
 
   const renewedExpiresAt = now + SESSION_LIFETIME_MS;

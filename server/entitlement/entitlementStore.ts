@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { TRIAL_DURATION_DAYS, type Entitlement, type Purchase } from '@contracts/entitlement';
 import { readAccountEmail } from '@server/auth/accountStore';
 import { computeHash } from '@server/auth/computeHash';
+import { getStatement } from '@server/database/getStatement';
 import type { Database } from '@server/database/openDatabase';
 import { HttpError } from '@server/http/HttpError';
 
@@ -9,12 +10,11 @@ type Subscription = Pick<Purchase, 'source' | 'expiresAt'>;
 
 export function readEntitlement(database: Database, accountId: number, now: number): Entitlement {
   const trialUsed = isTrialUsed(database, accountId);
-  const subscription = database
-    .prepare<[number, number], Subscription>(
-      `SELECT source, expires_at AS expiresAt
-       FROM entitlements WHERE account_id = ? AND expires_at > ?`,
-    )
-    .get(accountId, now);
+  const subscription = getStatement<[number, number], Subscription>(
+    database,
+    `SELECT source, expires_at AS expiresAt
+     FROM entitlements WHERE account_id = ? AND expires_at > ?`,
+  ).get(accountId, now);
   if (!subscription) return { premium: false, source: 'none', expiresAt: null, trialUsed };
   const expiresAt = new Date(subscription.expiresAt).toISOString();
   return { premium: true, source: subscription.source, expiresAt, trialUsed };
@@ -65,6 +65,6 @@ function saveSubscription(database: Database, accountId: number, subscription: S
 
 function isTrialUsed(database: Database, accountId: number): boolean {
   const emailHash = computeHash(readAccountEmail(database, accountId));
-  const row = database.prepare('SELECT 1 FROM used_trials WHERE email_hash = ?').get(emailHash);
-  return row !== undefined;
+  const statement = getStatement(database, 'SELECT 1 FROM used_trials WHERE email_hash = ?');
+  return statement.get(emailHash) !== undefined;
 }

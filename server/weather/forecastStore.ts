@@ -1,3 +1,4 @@
+import { getStatement } from '@server/database/getStatement';
 import type { Database } from '@server/database/openDatabase';
 import type { Bulletin, BulletinHeader, ForecastValues } from './bulletin';
 
@@ -62,16 +63,15 @@ export function readForecast(
   database: Database,
   query: { areaCode: string; at: number; now: number },
 ): StoredForecast | undefined {
-  return database
-    .prepare<typeof query, StoredForecast>(
-      `SELECT weather_code AS weatherCode, precipitation_percent AS precipitationPercent,
-              temperature_c AS temperatureC, min_temperature_c AS minTemperatureC,
-              max_temperature_c AS maxTemperatureC, issued_at AS issuedAt
-       FROM forecast_periods
-       WHERE area_code = @areaCode AND start_at <= @at AND end_at > max(@at, @now)
-       ORDER BY issued_at DESC`,
-    )
-    .get(query);
+  return getStatement<[typeof query], StoredForecast>(
+    database,
+    `SELECT weather_code AS weatherCode, precipitation_percent AS precipitationPercent,
+            temperature_c AS temperatureC, min_temperature_c AS minTemperatureC,
+            max_temperature_c AS maxTemperatureC, issued_at AS issuedAt
+     FROM forecast_periods
+     WHERE area_code = @areaCode AND start_at <= @at AND end_at > max(@at, @now)
+     ORDER BY issued_at DESC`,
+  ).get(query);
 }
 
 export function readForecastCoverage(database: Database, now: number): ForecastCoverage {
