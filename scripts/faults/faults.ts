@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '~/domain/time/units';
 import type { OperatingSystem } from './OperatingSystem';
-import type { Scenario } from './scenario';
+import type { FaultKind, Scenario } from './scenario';
 import type { SimulatedUser } from './SimulatedUser';
 
 interface FaultContext {
@@ -26,7 +26,7 @@ function killApp({ system }: FaultContext): void {
   system.killApp();
 }
 
-const FAULT_DEFINITIONS = {
+export const FAULTS: Record<FaultKind, Fault> = {
   kill: { startFault: killApp },
   killAndRelaunch: { startFault: killApp, endFault: ({ user }) => user.checkApp() },
   killAndBackgroundLaunch: {
@@ -70,8 +70,4 @@ const FAULT_DEFINITIONS = {
     startFault: ({ system }) => system.devices.network.setOnline(false),
     endFault: ({ system }) => system.devices.network.setOnline(true),
   },
-} satisfies Record<string, Fault>;
-
-export type FaultKind = keyof typeof FAULT_DEFINITIONS;
-export const FAULTS: Record<FaultKind, Fault> = FAULT_DEFINITIONS;
-export const FAULT_KINDS = Object.keys(FAULTS) as FaultKind[];
+};

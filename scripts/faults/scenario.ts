@@ -1,6 +1,23 @@
 import fc from 'fast-check';
 import { WAKE_WINDOWS_MIN } from '~/domain/alarm/alarm';
-import { FAULT_KINDS } from './faults';
+
+export const FAULT_KINDS = [
+  'kill',
+  'killAndRelaunch',
+  'killAndBackgroundLaunch',
+  'stoppedTimers',
+  'microphoneStall',
+  'microphoneZeros',
+  'phoneCall',
+  'playbackFailure',
+  'notificationsRevoked',
+  'microphoneRevoked',
+  'fullDisk',
+  'clockChange',
+  'timeZoneChange',
+  'noNetwork',
+] as const;
+export type FaultKind = (typeof FAULT_KINDS)[number];
 
 /** `otherTimeZones` are the zones that a change of time zone can lead to. */
 const TOKYO_NIGHT = {

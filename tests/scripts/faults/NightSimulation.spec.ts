@@ -1,6 +1,5 @@
-import { FAULT_KINDS } from '@scripts/faults/faults';
 import { NightSimulation } from '@scripts/faults/NightSimulation';
-import { generateScenario } from '@scripts/faults/scenario';
+import { FAULT_KINDS, generateScenario } from '@scripts/faults/scenario';
 
 const SEEDS = Array.from({ length: 12 }, (_, index) => index + 33);
 
