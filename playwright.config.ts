@@ -10,7 +10,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    ...PHONE_CONTEXT_OPTIONS,
+    contextOptions: PHONE_CONTEXT_OPTIONS,
     launchOptions: getChromiumLaunchOptions(),
     screenshot: 'only-on-failure',
   },

@@ -6,6 +6,8 @@ import type { PurchaseStatus } from '~/services/billing';
 import { DevServerClient } from './DevServerClient';
 import type { PanelSection } from './types';
 
+/** A browser's storage holds about 5 MB. */
+const MAX_SAMPLE_RECORDING_COUNT = 45;
 const PURCHASE_STATUSES: PurchaseStatus[] = ['purchased', 'pending', 'refused', 'storeUnavailable'];
 
 /** The controls that work on a phone as well as in the browser preview. */
@@ -32,7 +34,7 @@ export function listServerSections(
       ],
     },
     {
-      title: 'Account and history',
+      title: 'Account',
       controls: [
         { label: 'Show sign-in code', runAction: () => server.readSignInCode() },
         {
@@ -40,8 +42,14 @@ export function listServerSections(
           runAction: () => updateBilling(() => billing.grantProduct('monthly')),
         },
         { label: 'Expire premium', runAction: () => updateBilling(() => billing.expirePurchase()) },
-        { label: 'Load sample nights', runAction: () => saveSampleNights(runtime) },
       ],
+    },
+    {
+      title: 'Sample history',
+      controls: [1, 45, 365, 3650].map((nightCount) => ({
+        label: `${nightCount} nights`,
+        runAction: () => saveSampleNights(runtime, nightCount, MAX_SAMPLE_RECORDING_COUNT),
+      })),
     },
     {
       title: 'Result of a purchase',

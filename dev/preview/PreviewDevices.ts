@@ -27,12 +27,13 @@ interface DeviceSnapshot {
 
 /** The fakes, with audible players. */
 export class PreviewDevices extends FakeDevices {
-  constructor() {
+  /** Without a `startAt`, the clock keeps the offset that it had before a reload. */
+  constructor(startAt: number | undefined) {
     const snapshot: Partial<DeviceSnapshot> = JSON.parse(
       localStorage.getItem(SNAPSHOT_KEY) ?? '{}',
     );
-    const now = Math.round((Date.now() + (snapshot.clockOffsetMs ?? 0)) / SECOND_MS) * SECOND_MS;
-    super(new FakeClock(now, createClock().getTimeZone()), 'requestable');
+    const now = startAt ?? Date.now() + (snapshot.clockOffsetMs ?? 0);
+    super(new FakeClock(now - (now % SECOND_MS), createClock().getTimeZone()), 'requestable');
 
     this.alarmPlayer = new BrowserSoundPlayer(this.clock);
     this.ambientPlayer = new BrowserSoundPlayer(this.clock);

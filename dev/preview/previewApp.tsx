@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
+import { z } from 'zod';
 import { FakeBilling } from '@dev/billing.fake';
 import { DEV_SERVER_PORT } from '@dev/devServerPort';
 import { ControlPanel } from '@dev/panel/ControlPanel';
@@ -22,14 +23,19 @@ const BROWSER_CONTROLS: NativeControls = {
   SheetTextInput: TextInput,
 };
 
-/** The query parameter `serverPort` selects another dev server, so that journeys can run in parallel. */
+/** The journeys set these query parameters to start at a fixed time, each with its own dev server. */
+const querySchema = z.object({
+  now: z.coerce.number().int().optional(),
+  serverPort: z.coerce.number().int().default(DEV_SERVER_PORT),
+});
+
 export function startApp(): void {
-  const serverPort = Number(
-    new URLSearchParams(location.search).get('serverPort') ?? DEV_SERVER_PORT,
+  const { now, serverPort } = querySchema.parse(
+    Object.fromEntries(new URLSearchParams(location.search)),
   );
   const serverUrl = `http://127.0.0.1:${serverPort}`;
   const server = new DevServerClient(serverUrl);
-  const devices = new PreviewDevices();
+  const devices = new PreviewDevices(now);
   const billing = new FakeBilling(devices.clock);
   const { httpClient, waitForRequests } = createPreviewHttpClient(serverUrl, server, devices);
   const api = createApiClient(httpClient, devices.tokenStore);

@@ -1,5 +1,6 @@
 import type { PanelSection } from '@dev/panel/types';
-import { listSampleEvents } from '@dev/samples/sampleEvents';
+import { listSampleEvents, listSampleMeetings } from '@dev/samples/sampleEvents';
+import type { CalendarEvent } from '~/domain/departure/calendarEvent';
 import { DAY_MS, MINUTE_MS } from '~/domain/time/units';
 import { formatFullDateTime, formatPercent } from '~/locale/format';
 import type { AppRuntime } from '~/runtime';
@@ -82,14 +83,20 @@ function buildCalendarSection(
   { calendar, clock }: PreviewDevices,
   runtime: AppRuntime,
 ): PanelSection {
-  const hasEvents = calendar.events.length > 0;
-  function toggleEvents(): Promise<void> {
-    calendar.events = hasEvents ? [] : listSampleEvents(getCurrentTime(clock));
+  const time = getCurrentTime(clock);
+  function setEvents(events: CalendarEvent[]): Promise<void> {
+    calendar.events = events;
     return runtime.scheduleController.refreshSchedule();
   }
   return {
     title: 'Calendar',
-    controls: [{ label: 'Sample events', isOn: hasEvents, runAction: toggleEvents }],
+    controls: [
+      { label: 'Sample events', runAction: () => setEvents(listSampleEvents(time)) },
+      ...[0, 2, 200].map((eventCount) => ({
+        label: `${eventCount} events`,
+        runAction: () => setEvents(listSampleMeetings(time, eventCount)),
+      })),
+    ],
   };
 }
 

@@ -9,7 +9,6 @@ import { getTimestamp, getToday } from '~/domain/time/zonedTime';
 import type { AppRuntime } from '~/runtime';
 import { getCurrentTime } from '~/services/clock';
 
-const DEFAULT_NIGHT_COUNT = 45;
 const UNTRACKED_NIGHT_INTERVAL = 11;
 
 type GetRandom = ReturnType<typeof createRandomSource>;
@@ -54,7 +53,8 @@ function buildSampleRecording(
 /** Stores seeded nights up to this morning, summarised by the app's own rules. Some dates have none. */
 export function saveSampleNights(
   { services, nightRepository, store }: AppRuntime,
-  nightCount = DEFAULT_NIGHT_COUNT,
+  nightCount: number,
+  maxRecordingCount = nightCount,
 ): void {
   const time = getCurrentTime(services.clock);
   const getRandom = createRandomSource(nightCount);
@@ -76,7 +76,7 @@ export function saveSampleNights(
       type: 'finish',
       at: startedAt + durationMin * MINUTE_MS,
     });
-    nightRepository.saveRecording(recording);
+    if (index < maxRecordingCount) nightRepository.saveRecording(recording);
     nightRepository.saveNight(
       summarizeNight({
         session,

@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 type Role = Parameters<Page['getByRole']>[0];
 
 /** A Tuesday evening. */
-const DEFAULT_START_TIME = '2027-01-12T22:50:00+09:00';
+const START_AT = Date.parse('2027-01-12T22:50:00+09:00');
 /** Covers the replay of a whole night on a slow machine. */
 const ACTION_TIMEOUT_MS = 60_000;
 const HOLD_DURATION_MS = 1100;
@@ -25,8 +25,7 @@ export class PreviewPage {
   }
 
   async openApp(url: string): Promise<void> {
-    await this.page.clock.setSystemTime(DEFAULT_START_TIME);
-    await this.page.goto(url);
+    await this.page.goto(`${url}&now=${START_AT}`);
   }
 
   getControl(name: string | RegExp, role: Role = 'button'): Locator {

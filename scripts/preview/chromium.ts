@@ -5,6 +5,8 @@ export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   locale: 'ja-JP',
   timezoneId: 'Asia/Tokyo',
+  // Without a GPU, the moving sky would occupy a whole core.
+  reducedMotion: 'reduce',
 } satisfies BrowserContextOptions;
 
 /** Playwright downloads no browser: it uses `CHROMIUM_PATH`, or `chromium` on the `PATH`. */

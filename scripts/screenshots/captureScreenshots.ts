@@ -20,7 +20,7 @@ const TOURS: Record<string, Tour> = {
 
 async function runTour(browser: Browser, tourName: string, variants: Variant[]): Promise<void> {
   const site = await startPreviewSite();
-  const page = await browser.newPage({ ...PHONE_CONTEXT_OPTIONS, reducedMotion: 'reduce' });
+  const page = await browser.newPage(PHONE_CONTEXT_OPTIONS);
   const app = new PreviewPage(page);
   try {
     await app.openApp(site.url);

@@ -43,14 +43,14 @@ export async function tourDeparture(app: PreviewPage, captureScreen: CaptureScre
   await app.completeOnboarding();
   await app.tapControl('アラームを追加');
   await app.tapControl('保存');
-  await app.runPanelControls('Sample events', 'Load sample nights');
+  await app.runPanelControls('Sample events', '45 nights');
   await app.tapControl('予定', 'tab');
   await captureScreen('schedule-signed-out');
   await tourSignIn(app, captureScreen);
 
   await app.tapControl('自宅を登録する');
   await app.fillField('駅名・住所・施設名', '武蔵野市');
-  await app.tapControl(/武蔵野市.*おおよそ/);
+  await app.tapControl(/^武蔵野市 .*おおよそ/);
   await captureScreen('nearby-stations');
   await app.tapControl(/^吉祥寺駅/);
   await captureScreen('station-walk');
@@ -90,7 +90,7 @@ export async function tourPremium(app: PreviewPage, captureScreen: CaptureScreen
   await app.tapControl('アラームを追加');
   await app.tapControl('予定に合わせて早める', 'switch');
   await app.tapControl('保存');
-  await app.runPanelControls('Sample events', 'Load sample nights', 'refused');
+  await app.runPanelControls('Sample events', '45 nights', 'refused');
   await app.tapControl('バトラー', 'tab');
   await captureScreen('butler-locked');
   await app.tapControl('サウンド', 'tab');

@@ -56,7 +56,7 @@ async function tourReports(app: PreviewPage, captureScreen: CaptureScreen): Prom
   await captureScreen('report');
   await app.tapControl('レポートを削除');
   await app.tapControl('削除する');
-  await app.runPanelControls('Load sample nights');
+  await app.runPanelControls('45 nights');
   await captureScreen('reports');
   await app.tapControl('週', 'radio');
   await captureScreen('trends-week');
@@ -105,7 +105,7 @@ export async function tourSkies(app: PreviewPage, captureScreen: CaptureScreen):
     day: '12:00',
     dusk: '17:00',
   })) {
-    await app.runPanelControls(`To ${wallTime}`, 'Load sample nights');
+    await app.runPanelControls(`To ${wallTime}`, '45 nights');
     for (const weatherCode of weatherCodeSchema.options) {
       // Returning to the foreground renews the forecast.
       await app.runPanelControls(weatherCode, 'Background', 'Background');

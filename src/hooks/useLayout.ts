@@ -19,7 +19,7 @@ export function useLayout(): Layout {
   const isTwoColumn = width >= WIDTH.twoColumnBreakpoint;
   return {
     isTwoColumn,
-    isStacked: width < NARROW_WIDTH || fontScale > STACKED_FONT_SCALE,
+    isStacked: width / fontScale < NARROW_WIDTH || fontScale > STACKED_FONT_SCALE,
     isShort: height < SHORT_HEIGHT,
     contentStyle: {
       width: '100%',

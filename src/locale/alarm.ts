@@ -11,7 +11,7 @@ export const ALARM_TEXT = {
   listTitle: 'アラーム',
   showAll: 'アラーム一覧',
   next: '次のアラーム',
-  none: 'アラームはありません',
+  none: 'アラームなし',
   noneHint: '起きたい時刻を決めましょう。',
   add: 'アラームを追加',
   edit: 'アラームを編集',

@@ -2,9 +2,8 @@ export const HOME_TEXT = {
   startSleep: 'おやすみ',
   sleepToday: '今日の睡眠',
   goal: (duration: string): string => `目標 ${duration}`,
-  stars: (starCount: number): string => `星 ${starCount} / 10`,
-  goalReached: (duration: string): string => `目標の${duration}を達成`,
-  ringHint: '眠るとリングが満ちて、星が増えていきます。',
+  stars: (starCount: number): string => `星10個のうち${starCount}個`,
+
   temperature: (temperatureC: number): string => `${Math.round(temperatureC)}℃`,
   precipitation: (percent: number): string => `降水確率 ${percent}%`,
   nextDeparture: '次の出発',

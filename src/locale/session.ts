@@ -32,7 +32,7 @@ export const SLEEP_CHECK_TEXT = {
 
 export const SESSION_TEXT = {
   recording: '睡眠を記録しています',
-  noAlarm: 'アラームなし',
+
   alarmOnly: {
     title: 'アラームだけが動いています',
     message: 'マイクが許可されていないため、レポートは作られません。',

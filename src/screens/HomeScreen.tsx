@@ -3,11 +3,8 @@ import type { ReactNode } from 'react';
 import { Button } from '~/components/controls/Button';
 import { Footer } from '~/components/layout/Footer';
 import { ScreenFrame } from '~/components/layout/ScreenFrame';
-import { TwoColumns } from '~/components/layout/TwoColumns';
-import { NextAlarmCard } from '~/features/alarm/NextAlarmCard';
+import { HomeCards } from '~/features/home/HomeCards';
 import { HomeNotices } from '~/features/home/HomeNotices';
-import { SleepGoalCard } from '~/features/home/SleepGoalCard';
-import { FirstDepartureCard } from '~/features/schedule/FirstDepartureCard';
 import { SkyHeader } from '~/features/sky/SkyHeader';
 import { SkyPage } from '~/features/sky/SkyPage';
 import { useToday } from '~/hooks/useToday';
@@ -33,13 +30,7 @@ export function HomeScreen(): ReactNode {
     <ScreenFrame edges={['left', 'right']}>
       <SkyPage header={header}>
         <HomeNotices />
-        <TwoColumns>
-          <SleepGoalCard />
-          <>
-            <NextAlarmCard />
-            <FirstDepartureCard />
-          </>
-        </TwoColumns>
+        <HomeCards />
       </SkyPage>
       <Footer>
         <Button

@@ -19,7 +19,7 @@ describe('check 1: after onboarding with every permission skipped', () => {
   });
 
   it('shows no alarm on Home', () => {
-    expect(screen.getByText('アラームはありません')).toBeOnTheScreen();
+    expect(screen.getByText('アラームなし')).toBeOnTheScreen();
   });
 
   it('shows an empty report list', async () => {

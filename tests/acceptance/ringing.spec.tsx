@@ -75,7 +75,7 @@ it('switches a one-time alarm off on Stop', async () => {
   await holdButton('長押しでストップ');
   await tapControl('閉じる');
 
-  expect(screen.getByText('アラームはありません')).toBeOnTheScreen();
+  expect(screen.getByText('アラームなし')).toBeOnTheScreen();
 });
 
 it('delivers a notification at 07:09 when the app is killed during a snooze', async () => {

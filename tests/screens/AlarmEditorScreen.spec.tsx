@@ -73,5 +73,5 @@ it('deletes the alarm after confirmation', async () => {
   await tapControl('アラームを削除');
   await tapControl('削除する');
 
-  expect(screen.getByText('アラームはありません')).toBeOnTheScreen();
+  expect(screen.getByText('アラームなし')).toBeOnTheScreen();
 });

@@ -1,6 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 import { recordNight } from '@tests/support/recordedNight';
-import { renderApp, runAndSettle, tapControl, TEST_CONTROLS } from '@tests/support/renderApp';
+import {
+  getControl,
+  renderApp,
+  runAndSettle,
+  tapControl,
+  TEST_CONTROLS,
+} from '@tests/support/renderApp';
 import { createTestRuntime } from '@tests/support/testRuntime';
 import { App } from '~/App';
 
@@ -20,8 +26,7 @@ it('adds up two sleeps of one date in the ring, rounding the stars down', async 
 
   await renderApp(app);
 
-  expect(screen.getByText('3時間10分')).toBeOnTheScreen();
-  expect(screen.getByText('星 3 / 10')).toBeOnTheScreen();
+  expect(getControl('今日の睡眠、3時間10分、目標 8時間、星10個のうち3個')).toBeOnTheScreen();
 });
 
 it('shows the first departure', async () => {

@@ -71,11 +71,11 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: SPACE.xs,
     paddingVertical: SPACE.xs,
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.pill,
   },
   filled: { minHeight: SIZE.primaryButton, backgroundColor: colors.accent },
   tinted: { backgroundColor: colors.accentFill },
-  text: { paddingHorizontal: SPACE.sm },
+  text: {},
   destructive: { backgroundColor: colors.errorFill },
 }));

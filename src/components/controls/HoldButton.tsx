@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { IconLabel } from '~/components/IconLabel';
 import type { IconName } from '~/components/iconNames';
+import { useRuntime } from '~/hooks/useRuntime';
 import { createStyleHook } from '~/theme/createStyleHook';
 import { DURATION_MS, RADIUS, SIZE, SPACE } from '~/theme/tokens';
 
@@ -25,8 +26,14 @@ interface HoldButtonProps {
 /** Acts after a long press, so that a stray touch does nothing. A screen reader activates it directly. */
 export function HoldButton({ label, icon, onHold, isLarge }: HoldButtonProps): ReactNode {
   const styles = useStyles();
+  const { haptics } = useRuntime().services;
   const progress = useSharedValue(0);
   const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.value }] }));
+
+  function completeHold(): void {
+    haptics.playConfirmation();
+    onHold();
+  }
 
   function animateProgress(toValue: number, duration: number): void {
     // The fill shows how long to hold, so it also runs under Reduce Motion.
@@ -42,10 +49,10 @@ export function HoldButton({ label, icon, onHold, isLarge }: HoldButtonProps): R
       role="button"
       aria-label={label}
       accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={() => onHold()}
-      onAccessibilityTap={() => onHold()}
+      onAccessibilityAction={completeHold}
+      onAccessibilityTap={completeHold}
       delayLongPress={HOLD_DURATION_MS}
-      onLongPress={() => onHold()}
+      onLongPress={completeHold}
       onPressIn={() => animateProgress(1, HOLD_DURATION_MS)}
       onPressOut={() => animateProgress(0, DURATION_MS.short)}
       style={[styles.button, isLarge && styles.large]}

@@ -2,10 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '~/components/layout/Row';
 import { WEEKDAYS } from '~/domain/time/localDate';
+import { useLayout } from '~/hooks/useLayout';
 import { COMMON_TEXT } from '~/locale/common';
 import { WEEKDAY_NAMES } from '~/locale/format';
 import { SPACE } from '~/theme/tokens';
 import { Chip } from './Chip';
+
+const FOUR_CHIPS_WIDTH = 220;
 
 interface WeekdayPickerProps {
   value: number[];
@@ -13,8 +16,9 @@ interface WeekdayPickerProps {
 }
 
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactNode {
+  const { isStacked } = useLayout();
   return (
-    <Row wraps gap="xxs" style={styles.row}>
+    <Row wraps gap="xxs" style={[styles.row, isStacked ? styles.twoLines : styles.oneLine]}>
       {WEEKDAYS.map((weekday) => {
         const isSelected = value.includes(weekday);
         const otherDays = value.filter((day) => day !== weekday);
@@ -33,4 +37,8 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'center', paddingVertical: SPACE.sm } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.sm },
+  oneLine: { justifyContent: 'space-evenly', columnGap: 0 },
+  twoLines: { justifyContent: 'center', alignSelf: 'center', maxWidth: FOUR_CHIPS_WIDTH },
+});

@@ -20,7 +20,7 @@ export function OccurrenceSummary({ occurrence }: { occurrence: Occurrence }): R
   return (
     <View accessible>
       <Row wraps align="baseline" gap="sm">
-        <AppText variant="screenTitle">{getWallTime(occurrence.targetAt, time.timeZone)}</AppText>
+        <AppText variant="display">{getWallTime(occurrence.targetAt, time.timeZone)}</AppText>
         <AppText variant="detail" color="secondaryText" style={FLEX.shrink}>
           {joinDetails(
             formatRelativeDay(occurrence.targetAt, time),

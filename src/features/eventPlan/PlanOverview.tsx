@@ -3,18 +3,23 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { Card } from '~/components/Card';
+import type { ButtonAction } from '~/components/controls/Button';
 import { Notice } from '~/components/Notice';
 import { type EventPlan, findConflictingEvent, hasDeparture } from '~/domain/departure/eventPlan';
+import { getUnresolvedReason, type UnresolvedReason } from '~/domain/departure/planState';
 import { getWallTime } from '~/domain/time/zonedTime';
 import { DepartureSummary } from '~/features/schedule/DepartureSummary';
-import { formatEventTimes, getEventTitle } from '~/features/schedule/planViewModel';
-import { UnresolvedNotice } from '~/features/schedule/UnresolvedNotice';
+import {
+  formatEventTimes,
+  getEventTitle,
+  UNRESOLVED_APPEARANCE,
+} from '~/features/schedule/planViewModel';
 import { useAppState } from '~/hooks/useRuntime';
 import { ACCOUNT_TEXT } from '~/locale/account';
 import { formatDayAndTime, formatRelativeDay } from '~/locale/format';
 import { PLACE_TEXT } from '~/locale/places';
-import { PLAN_TEXT, SCHEDULE_TEXT } from '~/locale/schedule';
-import { selectDisplayTime, selectEventPlans } from '~/state/selectors';
+import { PLAN_TEXT, SCHEDULE_TEXT, UNRESOLVED_TEXT } from '~/locale/schedule';
+import { selectDisplayTime, selectEventPlans, selectServerAccess } from '~/state/selectors';
 import { ApproximatePlaceNotice } from './ApproximatePlaceNotice';
 import type { EndpointSearchRequest } from './EndpointSearch';
 
@@ -26,11 +31,22 @@ export interface PlanSectionProps {
 export function PlanOverview({ plan, onSearch }: PlanSectionProps): ReactNode {
   const navigation = useNavigation();
   const time = useAppState(selectDisplayTime);
+  const reason = getUnresolvedReason(plan, useAppState(selectServerAccess));
   const conflict = findConflictingEvent(plan, useAppState(selectEventPlans));
   const openHomeLocation = (): void => navigation.navigate('HomeLocation');
   const searchAction = {
     label: PLAN_TEXT.searchDestination,
     onPress: () => onSearch({ end: 'destination' }),
+  };
+  const actionsByReason: Partial<Record<UnresolvedReason, ButtonAction>> = {
+    noLocation: searchAction,
+    ambiguous: searchAction,
+    notFound: searchAction,
+    noHome: { label: PLACE_TEXT.registerHome, onPress: openHomeLocation },
+    signedOut: {
+      label: ACCOUNT_TEXT.signIn,
+      onPress: () => navigation.navigate('SignIn'),
+    },
   };
 
   return (
@@ -46,18 +62,10 @@ export function PlanOverview({ plan, onSearch }: PlanSectionProps): ReactNode {
         {hasDeparture(plan) ? (
           <DepartureSummary plan={plan} />
         ) : (
-          <UnresolvedNotice
-            plan={plan}
-            actions={{
-              noLocation: searchAction,
-              ambiguous: searchAction,
-              notFound: searchAction,
-              noHome: { label: PLACE_TEXT.registerHome, onPress: openHomeLocation },
-              signedOut: {
-                label: ACCOUNT_TEXT.signIn,
-                onPress: () => navigation.navigate('SignIn'),
-              },
-            }}
+          <Notice
+            {...UNRESOLVED_APPEARANCE[reason]}
+            {...UNRESOLVED_TEXT[reason]}
+            action={actionsByReason[reason]}
           />
         )}
         {plan.estimate && (

@@ -34,18 +34,32 @@ interface TimePart {
   minutes: number;
 }
 
+/** Adds the walk between a door and its station to the walk that `parts` starts with, or before it. */
+function prependStationWalk(parts: TimePart[], walkMin: number): TimePart[] {
+  const [firstPart, ...otherParts] = parts;
+  if (firstPart?.icon !== 'walk')
+    return [{ icon: 'walk', label: PLAN_TEXT.stationWalk, minutes: walkMin }, ...parts];
+  return [{ ...firstPart, minutes: firstPart.minutes + walkMin }, ...otherParts];
+}
+
+function listRouteParts({ departure: { legs, walkMin }, route }: PlanWithDeparture): TimePart[] {
+  const originWalkMin = Math.min(walkMin, route.origin?.walkMin ?? 0);
+  const legParts = legs.map(({ kind, label, minutes }) => ({
+    icon: LEG_ICONS[kind],
+    label,
+    minutes,
+  }));
+  const reversedParts = prependStationWalk(legParts, originWalkMin).reverse();
+  return prependStationWalk(reversedParts, walkMin - originWalkMin).reverse();
+}
+
 /** The parts add up to the time between the departure and the start of the event. */
-export function listTimeParts({
-  departure,
-  route,
-  mode,
-  bufferMin,
-}: PlanWithDeparture): TimePart[] {
-  const { legs, walkMin, marginMin, weatherCode, weatherDelayMin } = departure;
+export function listTimeParts(plan: PlanWithDeparture): TimePart[] {
+  const { departure, route, mode, bufferMin } = plan;
+  const { marginMin, weatherCode, weatherDelayMin } = departure;
   const parts: TimePart[] = [
-    ...legs.map(({ kind, label, minutes }) => ({ icon: LEG_ICONS[kind], label, minutes })),
+    ...listRouteParts(plan),
     { icon: mode, label: PLAN_TEXT.ownTravel, minutes: route.ownTravelMin ?? 0 },
-    { icon: 'walk', label: PLAN_TEXT.stationWalk, minutes: walkMin },
     { icon: 'place', label: PLAN_TEXT.margin, minutes: marginMin },
   ];
   if (weatherCode)

@@ -1,62 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { Card } from '~/components/Card';
-import { IconLabel } from '~/components/IconLabel';
-import { Column } from '~/components/layout/Column';
-import { Row } from '~/components/layout/Row';
+import { CardHeading } from '~/components/CardHeading';
 import { SleepRing } from '~/components/ring/SleepRing';
 import { useLayout } from '~/hooks/useLayout';
 import { useAppState } from '~/hooks/useRuntime';
 import { useToday } from '~/hooks/useToday';
+import { joinSpoken } from '~/locale/format';
 import { HOME_TEXT } from '~/locale/home';
-import { FLEX } from '~/theme/flexStyles';
+import { SPACE } from '~/theme/tokens';
 import { buildSleepGoalViewModel } from './sleepGoalViewModel';
 
-const RING_SIZE = { regular: 132, wide: 200 };
+const RING_SIZE = { regular: 112, wide: 216 };
 
 export function SleepGoalCard(): ReactNode {
+  const navigation = useNavigation();
   const { isTwoColumn } = useLayout();
   const today = useToday();
   const goalMin = useAppState((state) => state.settings.sleepGoalMin);
   const nights = useAppState((state) => state.nights);
-  const { progress, starCount, ringLabel, value, detail } = buildSleepGoalViewModel(
+  const { progress, starCount, ringLabel, value, goal } = buildSleepGoalViewModel(
     nights,
     today,
     goalMin,
   );
 
   return (
-    <Card isLead style={isTwoColumn && styles.wideCard}>
-      <Row accessible gap={isTwoColumn ? 'md' : 'sm'}>
+    <Card
+      isLead
+      spokenLabel={joinSpoken(
+        HOME_TEXT.sleepToday,
+        value,
+        goal,
+        progress !== null && HOME_TEXT.stars(starCount),
+      )}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Reports' })}
+      style={styles.card}
+    >
+      <CardHeading icon="bedtime" label={HOME_TEXT.sleepToday} color="sleep" />
+      <View style={styles.content}>
         <SleepRing
           progress={progress}
           starCount={starCount}
           size={isTwoColumn ? RING_SIZE.wide : RING_SIZE.regular}
         >
           <AppText
-            variant={isTwoColumn ? 'display' : 'value'}
+            variant={isTwoColumn ? 'display' : 'title'}
             color="sleep"
             allowFontScaling={false}
           >
             {ringLabel}
           </AppText>
         </SleepRing>
-        <Column gap="xxs" style={FLEX.fill}>
-          <AppText variant="label" color="sleep">
-            {HOME_TEXT.sleepToday}
-          </AppText>
-          <AppText variant="title">{value}</AppText>
-          <AppText variant="note" color="secondaryText">
-            {detail}
-          </AppText>
-          {progress !== null && (
-            <IconLabel icon="star" variant="note" label={HOME_TEXT.stars(starCount)} />
-          )}
-        </Column>
-      </Row>
+        <AppText variant={isTwoColumn ? 'title' : 'heading'} isCentered>
+          {value}
+        </AppText>
+        <AppText variant="note" color="secondaryText" isCentered>
+          {goal}
+        </AppText>
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ wideCard: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACE.xxs },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

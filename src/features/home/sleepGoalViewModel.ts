@@ -12,7 +12,7 @@ interface SleepGoalViewModel {
   starCount: number;
   ringLabel: string;
   value: string;
-  detail: string;
+  goal: string;
 }
 
 export function buildSleepGoalViewModel(
@@ -21,23 +21,18 @@ export function buildSleepGoalViewModel(
   goalMin: number,
 ): SleepGoalViewModel {
   const day = groupNightsByDate(nights.filter((night) => night.date === date)).get(date);
-  if (!day) {
+  const goal = HOME_TEXT.goal(formatDuration(goalMin));
+  if (!day)
     return {
       progress: null,
       starCount: 0,
       ringLabel: COMMON_TEXT.noValue,
       value: COMMON_TEXT.noRecord,
-      detail: HOME_TEXT.ringHint,
+      goal,
     };
-  }
+
   const { progress, starCount } = calculateGoalProgress(day.durationMin, goalMin);
-  const formatGoal = progress === 1 ? HOME_TEXT.goalReached : HOME_TEXT.goal;
-  return {
-    progress,
-    starCount,
-    // Rounded down, so that 100% always comes with the tenth star.
-    ringLabel: formatPercent(Math.floor(progress * 100) / 100),
-    value: formatDuration(day.durationMin),
-    detail: formatGoal(formatDuration(goalMin)),
-  };
+  // Rounded down, so that 100% always comes with the tenth star.
+  const ringLabel = formatPercent(Math.floor(progress * 100) / 100);
+  return { progress, starCount, ringLabel, value: formatDuration(day.durationMin), goal };
 }

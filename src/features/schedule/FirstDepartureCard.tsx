@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { Card } from '~/components/Card';
-import { Icon } from '~/components/Icon';
-import { IconLabel } from '~/components/IconLabel';
-import { Row } from '~/components/layout/Row';
+import { CardHeading } from '~/components/CardHeading';
 import { TitledText } from '~/components/TitledText';
 import { useAppState } from '~/hooks/useRuntime';
 import { formatDayAndTime } from '~/locale/format';
@@ -23,15 +21,7 @@ export function FirstDepartureCard(): ReactNode {
 
   return (
     <Card isLead onPress={() => navigation.navigate('Tabs', { screen: 'Schedule' })}>
-      <Row style={styles.heading}>
-        <IconLabel
-          icon="departure"
-          label={HOME_TEXT.nextDeparture}
-          variant="label"
-          color="accent"
-        />
-        <Icon name="forward" size="small" />
-      </Row>
+      <CardHeading icon="departure" label={HOME_TEXT.nextDeparture} />
       {plan ? (
         <View>
           <AppText
@@ -48,5 +38,3 @@ export function FirstDepartureCard(): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ heading: { justifyContent: 'space-between' } });

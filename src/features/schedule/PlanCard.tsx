@@ -1,19 +1,26 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '~/components/AppText';
+import { Badge } from '~/components/Badge';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
 import { IconLabel } from '~/components/IconLabel';
 import { Row } from '~/components/layout/Row';
 import { type EventPlan, hasDeparture } from '~/domain/departure/eventPlan';
+import { getUnresolvedReason } from '~/domain/departure/planState';
 import { useAppState } from '~/hooks/useRuntime';
 import { joinDetails } from '~/locale/format';
-import { SCHEDULE_TEXT } from '~/locale/schedule';
+import { SCHEDULE_TEXT, UNRESOLVED_TEXT } from '~/locale/schedule';
+import { selectServerAccess } from '~/state/selectors';
 import { FLEX } from '~/theme/flexStyles';
 import { SPACE } from '~/theme/tokens';
 import { DepartureSummary } from './DepartureSummary';
-import { describeLocation, formatEventTimes, getEventTitle } from './planViewModel';
-import { UnresolvedNotice } from './UnresolvedNotice';
+import {
+  describeLocation,
+  formatEventTimes,
+  getEventTitle,
+  UNRESOLVED_APPEARANCE,
+} from './planViewModel';
 
 interface PlanCardProps {
   plan: EventPlan;
@@ -26,6 +33,7 @@ export const PlanCard = memo(function PlanCard({ plan, onOpen }: PlanCardProps):
   const isUpcomingTrip = useAppState(
     ({ displayedAt }) => event.kind === 'trip' && event.startAt > displayedAt,
   );
+  const reason = getUnresolvedReason(plan, useAppState(selectServerAccess));
   const location = describeLocation(plan);
 
   return (
@@ -50,7 +58,15 @@ export const PlanCard = memo(function PlanCard({ plan, onOpen }: PlanCardProps):
         {isUpcomingTrip && <Icon name="forward" size="small" />}
       </Row>
       {isUpcomingTrip &&
-        (hasDeparture(plan) ? <DepartureSummary plan={plan} /> : <UnresolvedNotice plan={plan} />)}
+        (hasDeparture(plan) ? (
+          <DepartureSummary plan={plan} />
+        ) : (
+          <Badge
+            variant="label"
+            {...UNRESOLVED_APPEARANCE[reason]}
+            label={UNRESOLVED_TEXT[reason].title}
+          />
+        ))}
     </Card>
   );
 });

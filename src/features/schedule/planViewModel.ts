@@ -1,11 +1,17 @@
 import type { BadgeProps } from '~/components/Badge';
+import type { IconName } from '~/components/iconNames';
+import type { Tone } from '~/components/tones';
 import {
   type EventPlan,
   findConflictingEvent,
   type PlanWithDeparture,
 } from '~/domain/departure/eventPlan';
 import type { PlannedEvent } from '~/domain/departure/planRecord';
-import { getPlanState, type ServerAccess } from '~/domain/departure/planState';
+import {
+  getPlanState,
+  type ServerAccess,
+  type UnresolvedReason,
+} from '~/domain/departure/planState';
 import { getDayRange, listScheduleDates, overlapsRange } from '~/domain/departure/scheduleRange';
 import type { LocalDate } from '~/domain/time/localDate';
 import { type CurrentTime, getLocalDate, getToday, getWallTime } from '~/domain/time/zonedTime';
@@ -86,3 +92,15 @@ export function listDaySections(plans: readonly EventPlan[], time: CurrentTime):
     };
   });
 }
+
+export const UNRESOLVED_APPEARANCE: Record<UnresolvedReason, { tone: Tone; icon: IconName }> = {
+  noLocation: { tone: 'info', icon: 'add' },
+  ambiguous: { tone: 'info', icon: 'search' },
+  notFound: { tone: 'info', icon: 'add' },
+  noHome: { tone: 'info', icon: 'home' },
+  signedOut: { tone: 'info', icon: 'info' },
+  no_route: { tone: 'warning', icon: 'warning' },
+  no_service: { tone: 'warning', icon: 'transit' },
+  unreachable: { tone: 'warning', icon: 'offline' },
+  pending: { tone: 'neutral', icon: 'clock' },
+};

@@ -10,6 +10,7 @@ import type { SleepSession } from '~/domain/session/sleepSession';
 import { getWallTime } from '~/domain/time/zonedTime';
 import { describeWakeWindow } from '~/features/alarm/alarmViewModel';
 import { useAppState } from '~/hooks/useRuntime';
+import { ALARM_TEXT } from '~/locale/alarm';
 import { SESSION_TEXT } from '~/locale/session';
 import { SOUND_NAMES } from '~/locale/sounds';
 
@@ -23,7 +24,7 @@ function describeNextRing({ session, occurrence }: SessionStatusProps, timeZone:
     return SESSION_TEXT.snoozedUntil(getWallTime(session.snoozeEndAt, timeZone));
   return occurrence
     ? describeWakeWindow(occurrence, session.usesMicrophone, timeZone)
-    : SESSION_TEXT.noAlarm;
+    : ALARM_TEXT.none;
 }
 
 export function SessionStatus(props: SessionStatusProps): ReactNode {

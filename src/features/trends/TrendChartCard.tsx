@@ -13,6 +13,8 @@ interface TrendChartCardProps {
   metric: TrendMetric;
   dates: TrendDate[];
   mean: number | null;
+  /** The number of dates that `mean` covers. */
+  dayCount: number;
   goalValue?: number | null;
 }
 
@@ -20,6 +22,7 @@ export function TrendChartCard({
   metric,
   dates,
   mean,
+  dayCount,
   goalValue = null,
 }: TrendChartCardProps): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
@@ -30,7 +33,7 @@ export function TrendChartCard({
   const values = bars.map((bar) => bar.value);
   const formatValue = (value: number | null): string =>
     value === null ? COMMON_TEXT.noRecord : metric.formatValue(value);
-  const meanLabel = TREND_TEXT.average(values.filter((value) => value !== null).length);
+  const meanLabel = TREND_TEXT.average(dayCount);
   const readout =
     selectedIndex === null
       ? TREND_TEXT.chartHint

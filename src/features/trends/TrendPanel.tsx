@@ -60,10 +60,21 @@ export function TrendPanel({ unit }: { unit: PeriodUnit }): ReactNode {
             metric={TREND_METRICS.duration}
             dates={dates}
             mean={trend.meanDurationMin}
+            dayCount={trend.dayCount}
             goalValue={goalMin}
           />
-          <TrendChartCard metric={TREND_METRICS.score} dates={dates} mean={trend.meanScore} />
-          <TrendChartCard metric={TREND_METRICS.snoring} dates={dates} mean={trend.meanSnoreMin} />
+          <TrendChartCard
+            metric={TREND_METRICS.score}
+            dates={dates}
+            mean={trend.meanScore}
+            dayCount={trend.scoredDayCount}
+          />
+          <TrendChartCard
+            metric={TREND_METRICS.snoring}
+            dates={dates}
+            mean={trend.meanSnoreMin}
+            dayCount={trend.scoredDayCount}
+          />
           <RhythmList trend={trend} />
         </Column>
       )}
