@@ -3,8 +3,7 @@ import { calculateDistanceKm } from '@server/geo/distance';
 import { SearchFrontier, type SearchLabel } from '@server/travel/SearchFrontier';
 import { DETOUR_FACTOR, type RoadNetwork, type RoadNode } from './roadNetwork';
 
-const ENTRY_NODE_COUNT = 6;
-const ENTRY_RADIUS_KM = 15;
+const ENTRY_NODE_LIMITS = { maxCount: 6, radiusKm: 15 };
 /** The graph is too coarse for shorter trips, which may also take the direct line. */
 const MAX_DIRECT_KM = 8;
 
@@ -85,9 +84,19 @@ export function findRoadRoute(
   return best && listSegments(best);
 }
 
+/** Returns the `component` of the roads at `place`, or undefined at sea. */
+export function findRoadComponent(
+  { ordinaryNodeIndex, landMap }: RoadNetwork,
+  place: Coordinate,
+): number | undefined {
+  return ordinaryNodeIndex
+    .findNearest(place, ENTRY_NODE_LIMITS)
+    .find((node) => landMap.isOverLand(place, node))?.component;
+}
+
 function findEntryNodes(network: RoadNetwork, place: Coordinate): RoadNode[] {
   return network.ordinaryNodeIndex
-    .findNearest(place, { maxCount: ENTRY_NODE_COUNT, radiusKm: ENTRY_RADIUS_KM })
+    .findNearest(place, ENTRY_NODE_LIMITS)
     .filter((node) => network.landMap.isOverLand(place, node));
 }
 

@@ -4,10 +4,11 @@ import type { ServiceTime } from '@server/travel/japanTime';
 import { sumMinutes } from '@server/travel/legs';
 import { findDrivingRoute } from '@server/travel/road/driving';
 import { DETOUR_FACTOR, type RoadNetwork } from '@server/travel/road/roadNetwork';
+import { findRoadComponent } from '@server/travel/road/roadSearch';
 import { WALK_MIN_PER_KM } from '@server/travel/road/walking';
 import type { TravelNetworks } from '@server/travel/travelNetworks';
 import { hasFrequentTrains } from './serviceLevels';
-import type { Platform, RailNetwork } from './types';
+import type { Platform } from './types';
 
 export const MAX_WALK_MIN = 25;
 const WALK_MIN_PER_STRAIGHT_KM = WALK_MIN_PER_KM * DETOUR_FACTOR;
@@ -63,14 +64,14 @@ export interface StationAccess {
 
 /** Finds the platforms at which a journey from or to `place` can join the network. */
 export function findStationAccess(
-  { rail, road }: TravelNetworks,
+  networks: TravelNetworks,
   place: Coordinate,
   arrival: ServiceTime,
 ): StationAccess {
-  const byPlatform = findWalkingAccess({ rail, road }, place);
+  const byPlatform = findWalkingAccess(networks, place);
   const busRadiusKm = getBusRadiusKm(byPlatform);
-  for (const busPlatform of findBusPlatforms(rail, place, busRadiusKm)) {
-    const bus = findBusAccess(road, place, busPlatform, arrival);
+  for (const busPlatform of findBusPlatforms(networks, place, busRadiusKm)) {
+    const bus = findBusAccess(networks.road, place, busPlatform, arrival);
     if (!bus) continue;
     const access = createAccess('bus', bus.minutes + STATION_ENTRY_MIN);
     for (const { platform } of busPlatform.transfers) {
@@ -107,15 +108,25 @@ function getBusRadiusKm(walkingAccess: Map<Platform, Access>): number {
 
 /** Returns the nearest platforms, the nearest with good service, and the nearest pier or bus stop. */
 function findBusPlatforms(
-  { platformIndex }: RailNetwork,
+  { rail, road, platformRoadComponents }: TravelNetworks,
   place: Coordinate,
   radiusKm: number,
 ): Set<Platform> {
   if (radiusKm === 0) return new Set();
-  const limits = { maxCount: BUS_PLATFORM_COUNT, radiusKm };
+  const component = findRoadComponent(road, place);
+  const findNearest = (
+    maxCount: number,
+    isCandidate: (platform: Platform) => boolean,
+  ): Platform[] =>
+    rail.platformIndex.findNearest(place, {
+      maxCount,
+      radiusKm,
+      filter: (platform) =>
+        platformRoadComponents[platform.index] === component && isCandidate(platform),
+    });
   return new Set([
-    ...platformIndex.findNearest(place, limits),
-    ...platformIndex.findNearest(place, { ...limits, filter: hasGoodService }),
-    ...platformIndex.findNearest(place, { maxCount: 1, radiusKm, filter: ({ isRail }) => !isRail }),
+    ...findNearest(BUS_PLATFORM_COUNT, ({ isRail }) => isRail),
+    ...findNearest(BUS_PLATFORM_COUNT, hasGoodService),
+    ...findNearest(1, ({ isRail }) => !isRail),
   ]);
 }

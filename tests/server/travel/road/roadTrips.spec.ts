@@ -52,6 +52,10 @@ describe('planDrive', () => {
     expect(listLabels(planTrip(origin, destination))).toContain(expectedLabel);
   });
 
+  it('reaches an airport on an artificial island', () => {
+    expect(listLabels(planTrip('小倉駅', '北九州空港'))).toEqual(['一般道を走行']);
+  });
+
   it.each<[LocationName, LocationName]>([
     ['青森駅', '函館駅'],
     ['広島駅', '厳島神社'],

@@ -87,6 +87,12 @@ describe('alternatives to the train', () => {
     expect(listLabels(planTrip('石垣市街', '石垣空港'))).toEqual(['目的地までバスかタクシー']);
   });
 
+  it('takes a bus to a station on its own side of a strait', () => {
+    expect(listLabels(planTrip('大間町', '青森駅'), 'ride')).toContainEqual(
+      expect.stringContaining('JR大湊線'),
+    );
+  });
+
   it('takes the airport bus to an airport without a station', () => {
     expect(listLabels(planTrip('広島駅', '広島空港'), 'ride')).toEqual([
       '広島空港リムジンバス 広島駅→広島空港',
