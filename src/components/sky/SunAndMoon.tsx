@@ -15,7 +15,7 @@ const LOW_SUN_ALTITUDE = 8;
 const LOW_SUN_RIGHT_INSET = 46;
 
 /** Sunlight shows through any cloud. At dusk it stays narrow, because the text there is white. */
-const SUNLIGHT_RADIUS = { morning: 230, day: 200, dusk: 125 };
+const SUNLIGHT_RADIUS = { morning: 230, day: 200, dusk: 86 };
 
 interface SunAndMoonProps {
   timeOfDay: TimeOfDay;
@@ -39,7 +39,7 @@ function Sun({ timeOfDay, visibility, glowColor, layout }: SunAndMoonProps): Rea
         {...center}
         radius={SUNLIGHT_RADIUS[timeOfDay] * scale}
         color={glowColor}
-        opacity={0.15 + 0.8 * visibility.sun}
+        opacity={0.1 + 0.85 * visibility.sun}
       />
       <Glow {...center} radius={HALO_RADIUS * scale} color={color} opacity={visibility.sun} />
       <Circle
