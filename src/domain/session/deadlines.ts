@@ -116,7 +116,10 @@ export function findDeadlineEvent(
   return null;
 }
 
-/** Returns true when the process has not run since `checkedAt` and a deadline is long past. */
+/**
+ * Returns true when the process has not run since `checkedAt`, a deadline is long past and no alarm
+ * has become due more recently.
+ */
 export function hasExpiredWhileSuspended(
   session: SleepSession,
   alarms: readonly Alarm[],
@@ -124,8 +127,12 @@ export function hasExpiredWhileSuspended(
   { now, timeZone }: CurrentTime,
 ): boolean {
   const limitAt = now - LATE_RING_LIMIT_MIN * MINUTE_MS;
+  if (checkedAt >= limitAt) return false;
+  const hasRecentTarget = listSessionOccurrences(alarms, session.startedAt, timeZone).some(
+    ({ targetAt }) => targetAt > limitAt && targetAt <= now,
+  );
   return (
-    checkedAt < limitAt && findDeadlineEvent(session, alarms, { now: limitAt, timeZone }) !== null
+    !hasRecentTarget && findDeadlineEvent(session, alarms, { now: limitAt, timeZone }) !== null
   );
 }
 

@@ -150,6 +150,16 @@ describe('after a suspension', () => {
     expect(isAlarmPlaying(app)).toBe(true);
   });
 
+  it('rings for a recent second alarm although the first is long past', async () => {
+    const app = await createSleepingRuntime();
+    await app.addAlarm({ targetTime: '08:30' });
+    await suspendUntil(app, '2027-01-13T08:45');
+
+    await app.runBackgroundTask();
+
+    expect(isAlarmPlaying(app)).toBe(true);
+  });
+
   it('closes the session at its last sample when the process runs hours later', async () => {
     const app = await createSleepingRuntime();
     await app.advanceTo('2027-01-13T06:55');
