@@ -58,13 +58,17 @@ export default defineConfig(
   },
   {
     files: ['src/**'],
-    ignores: ['src/theme/**'],
+    ignores: ['src/theme/**', 'src/locale/**', 'src/domain/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
         {
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Colour literals belong in src/theme.',
+        },
+        {
+          selector: ':matches(Literal, JSXText)[value=/[ぁ-ヶ一-龠]/]',
+          message: 'User-facing text belongs in src/locale.',
         },
       ],
     },

@@ -68,5 +68,6 @@ it('deletes nothing, and says so, when the server account cannot be deleted', as
   await tapControl('削除する');
 
   expect(screen.getByText('サーバーのアカウントを削除できませんでした')).toBeOnTheScreen();
+  await tapControl('キャンセル');
   expect(store.getState().alarms).toHaveLength(1);
 });

@@ -4,9 +4,10 @@ import { clampValue } from '~/domain/statistics';
 import type { ColorName } from '~/theme/colors';
 import { OPACITY } from '~/theme/tokens';
 import { useColors } from '~/theme/useColors';
+import { AXIS_WIDTH } from './axisWidth';
 import { ChartLabel } from './ChartLabel';
 import { ChartSurface } from './ChartSurface';
-import { AXIS_WIDTH, GridLine } from './GridLine';
+import { GridLine } from './GridLine';
 
 const CHART_HEIGHT = 160;
 const PLOT_TOP = 10;

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { Line } from 'react-native-svg';
 import { useColors } from '~/theme/useColors';
+import { AXIS_WIDTH } from './axisWidth';
 import { ChartLabel } from './ChartLabel';
-
-/** The width at a chart's left edge that holds the labels of its grid lines. */
-export const AXIS_WIDTH = 44;
 
 interface GridLineProps {
   y: number;

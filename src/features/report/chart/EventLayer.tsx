@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { Circle } from 'react-native-svg';
-import { AXIS_WIDTH, GridLine } from '~/components/charts/GridLine';
+import { AXIS_WIDTH } from '~/components/charts/axisWidth';
+import { GridLine } from '~/components/charts/GridLine';
 import { SOUND_KINDS } from '~/domain/audio/types';
 import { SOUND_KIND_NAMES } from '~/locale/report';
 import { useColors } from '~/theme/useColors';

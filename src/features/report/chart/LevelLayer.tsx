@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
+import { AXIS_WIDTH } from '~/components/charts/axisWidth';
 import { ChartLabel } from '~/components/charts/ChartLabel';
-import { AXIS_WIDTH, GridLine } from '~/components/charts/GridLine';
+import { GridLine } from '~/components/charts/GridLine';
 import { COMMON_TEXT } from '~/locale/common';
 import { formatLevel } from '~/locale/format';
 import { useColors } from '~/theme/useColors';

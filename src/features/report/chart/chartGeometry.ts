@@ -1,4 +1,4 @@
-import { AXIS_WIDTH } from '~/components/charts/GridLine';
+import { AXIS_WIDTH } from '~/components/charts/axisWidth';
 import { SOUND_KINDS, type SoundKind } from '~/domain/audio/types';
 import { SLEEP_STAGES, type SleepStage } from '~/domain/sleep/stages';
 import { clampValue } from '~/domain/statistics';

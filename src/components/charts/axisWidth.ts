@@ -1,0 +1,2 @@
+/** The width at a chart's left edge that holds the labels of its grid lines. */
+export const AXIS_WIDTH = 44;
