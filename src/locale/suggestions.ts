@@ -20,7 +20,7 @@ export function describeSuggestion(suggestion: Suggestion): SuggestionText {
       };
     case 'wakeupsAfterNoise':
       return {
-        evidence: `途中の目覚め${suggestion.wakeups}回のうち${suggestion.matchCount}回は、物音の直後でした`,
+        evidence: `物音の直後に${suggestion.matchCount}回、目が覚めていました（目覚めは全部で${suggestion.wakeups}回）`,
         advice: '窓やドアを閉める、耳栓を使うなど、物音を遠ざける工夫を試してみましょう。',
       };
     case 'recurringNoise':

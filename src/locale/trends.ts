@@ -2,7 +2,7 @@ export const TREND_TEXT = {
   previousPeriod: '前の期間',
   nextPeriod: '次の期間',
   duration: '睡眠時間',
-  chartHint: '棒をタップすると、その日の記録がわかります。',
+  chartHint: '棒をタップして、その日の記録を表示',
   rhythm: (dayCount: number): string => `生活のリズム（${dayCount}晩の平均）`,
   bedtime: '寝た時刻',
   wakeTime: '起きた時刻',

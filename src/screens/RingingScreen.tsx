@@ -14,6 +14,7 @@ import { SnoozeButton } from '~/features/session/SnoozeButton';
 import { StopButton } from '~/features/session/StopButton';
 import { HomeWeather } from '~/features/sky/HomeWeather';
 import { useCurrentSky } from '~/features/sky/useCurrentSky';
+import { useLayout } from '~/hooks/useLayout';
 import { useAppState } from '~/hooks/useRuntime';
 import { SESSION_TEXT } from '~/locale/session';
 import { FLEX } from '~/theme/flexStyles';
@@ -22,6 +23,7 @@ import { ColorOverrideContext } from '~/theme/useColors';
 
 export function RingingScreen({ session }: { session: SleepSession }): ReactNode {
   const { scene, contentColors, statusBarStyle } = useCurrentSky();
+  const { isShort } = useLayout();
   const isForeground = useAppState((state) => state.isForeground);
   const label = useAppState(({ alarms }) => getRingSettings(session, alarms).label);
   const move = session.occurrences.map(describeMove).at(-1);
@@ -31,7 +33,7 @@ export function RingingScreen({ session }: { session: SleepSession }): ReactNode
       <StatusBar style={statusBarStyle} />
       <Sky {...scene} isActive={isForeground} />
       <SafeAreaView style={FLEX.fill}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={[styles.content, isShort && styles.belowMoon]}>
           <ColorOverrideContext value={contentColors}>
             <AppText role="heading" variant="title" isCentered>
               {label || SESSION_TEXT.greeting}
@@ -55,6 +57,7 @@ export function RingingScreen({ session }: { session: SleepSession }): ReactNode
 }
 
 const styles = StyleSheet.create({
+  belowMoon: { justifyContent: 'flex-end' },
   content: {
     flexGrow: 1,
     alignItems: 'center',

@@ -71,6 +71,8 @@ const useStyles = createStyleHook((colors) => ({
   background: {
     borderTopLeftRadius: RADIUS.leadCard,
     borderTopRightRadius: RADIUS.leadCard,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.screen,
   },
   handle: {

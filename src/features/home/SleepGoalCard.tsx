@@ -67,5 +67,5 @@ export function SleepGoalCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACE.xxs },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  content: { flexGrow: 1, gap: 2, alignItems: 'center', justifyContent: 'center' },
 });

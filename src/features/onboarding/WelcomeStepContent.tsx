@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { OnboardingIllustration } from '~/components/artwork/OnboardingIllustration';
 import { Card } from '~/components/Card';
@@ -16,12 +16,14 @@ import { RADIUS, SPACE, WIDTH } from '~/theme/tokens';
 import { PermissionEmblem } from './PermissionEmblem';
 import type { WelcomeStep } from './welcomeSteps';
 
-const MIN_PICTURE_HEIGHT = 150;
-const MAX_PICTURE_HEIGHT = 400;
+const MIN_PICTURE_HEIGHT = 192;
+const MAX_PICTURE_HEIGHT = 520;
 
 export function WelcomeStepContent({ step }: { step: WelcomeStep }): ReactNode {
   const styles = useStyles();
   const { isTwoColumn, isShort } = useLayout();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = isTwoColumn && width > height;
   const heading = (
     <AppText role="heading" variant={isShort ? 'title' : 'value'}>
       {step.title}
@@ -30,7 +32,7 @@ export function WelcomeStepContent({ step }: { step: WelcomeStep }): ReactNode {
 
   if (step.type === 'notice') {
     return (
-      <FadeInView style={[styles.stacked, styles.notice]}>
+      <FadeInView style={styles.stacked}>
         {heading}
         <Card>
           <MarkdownText markdown={DOCUMENTS.disclaimer.markdown} />
@@ -39,15 +41,21 @@ export function WelcomeStepContent({ step }: { step: WelcomeStep }): ReactNode {
     );
   }
   return (
-    <FadeInView style={[styles.stacked, isTwoColumn && styles.sideBySide]}>
-      <View style={[styles.picture, isTwoColumn && styles.sidePicture]}>
+    <FadeInView style={isSideBySide ? styles.sideBySide : styles.stacked}>
+      <View
+        style={[
+          styles.picture,
+          { maxHeight: Math.min(width, MAX_PICTURE_HEIGHT) },
+          isSideBySide && styles.sidePicture,
+        ]}
+      >
         {step.type === 'panel' ? (
           <OnboardingIllustration panel={step.panel} />
         ) : (
           <PermissionEmblem kind={step.kind} />
         )}
       </View>
-      <Column gap="sm" style={isTwoColumn && FLEX.fill}>
+      <Column gap="sm" style={isSideBySide && FLEX.fill}>
         {heading}
         <AppText variant={isShort ? 'detail' : 'body'} color="secondaryText">
           {step.type === 'panel'
@@ -60,16 +68,23 @@ export function WelcomeStepContent({ step }: { step: WelcomeStep }): ReactNode {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  stacked: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg },
-  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxl },
-  notice: { maxWidth: WIDTH.column, alignSelf: 'center' },
+  stacked: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: WIDTH.column,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: SPACE.lg,
+  },
+  sideBySide: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xxl },
+
   picture: {
     flex: 1,
     minHeight: MIN_PICTURE_HEIGHT,
-    maxHeight: MAX_PICTURE_HEIGHT,
+
     borderRadius: RADIUS.leadCard,
     backgroundColor: colors.accentFill,
     overflow: 'hidden',
   },
-  sidePicture: { minHeight: MAX_PICTURE_HEIGHT },
+  sidePicture: { aspectRatio: 4 / 3 },
 }));

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { Badge } from '~/components/Badge';
 import { IconLabel } from '~/components/IconLabel';
@@ -8,6 +9,7 @@ import type { PlanWithDeparture } from '~/domain/departure/eventPlan';
 import { useAppState } from '~/hooks/useRuntime';
 import { COMMON_TEXT, WEATHER_NAMES } from '~/locale/common';
 import { selectDisplayTime, selectEventPlans, selectServerAccess } from '~/state/selectors';
+import { SPACE } from '~/theme/tokens';
 import { describeTravel, formatLeaveBy, listPlanBadges } from './planViewModel';
 
 /** The time to leave, what it rests on, and the plan's state. */
@@ -33,7 +35,7 @@ export function DepartureSummary({ plan }: { plan: PlanWithDeparture }): ReactNo
         )}
       </Row>
       {badges.length > 0 && (
-        <Row wraps gap="xxs">
+        <Row wraps gap="xxs" style={styles.badges}>
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
@@ -42,3 +44,5 @@ export function DepartureSummary({ plan }: { plan: PlanWithDeparture }): ReactNo
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ badges: { paddingTop: SPACE.xxs } });

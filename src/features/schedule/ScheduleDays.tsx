@@ -21,7 +21,7 @@ import { ScheduleNotices } from './ScheduleNotices';
 export function ScheduleDays({ onOpenPlan }: { onOpenPlan: (planId: string) => void }): ReactNode {
   const navigation = useNavigation();
   const { scheduleController } = useRuntime();
-  const { isTwoColumn, contentStyle } = useLayout();
+  const { isTwoColumn, isShort, contentStyle } = useLayout();
   const [today, tomorrow] = listDaySections(
     useAppState(selectEventPlans),
     useAppState(selectDisplayTime),
@@ -60,7 +60,7 @@ export function ScheduleDays({ onOpenPlan }: { onOpenPlan: (planId: string) => v
     />
   );
 
-  if (!isTwoColumn)
+  if (!isTwoColumn || isShort)
     return (
       <PlanList
         {...listProps}
@@ -71,12 +71,15 @@ export function ScheduleDays({ onOpenPlan }: { onOpenPlan: (planId: string) => v
       />
     );
   return (
-    <View style={[contentStyle, styles.columns]}>
-      <View style={FLEX.fill}>
-        <PlanList {...listProps} sections={[today]} header={header} footer={footer} />
-      </View>
-      <View style={FLEX.fill}>
-        <PlanList {...listProps} sections={[tomorrow]} contentStyle={styles.secondColumn} />
+    <View style={[contentStyle, FLEX.fill]}>
+      {header}
+      <View style={styles.columns}>
+        <View style={FLEX.fill}>
+          <PlanList {...listProps} sections={[today]} footer={footer} />
+        </View>
+        <View style={FLEX.fill}>
+          <PlanList {...listProps} sections={[tomorrow]} />
+        </View>
       </View>
     </View>
   );
@@ -85,5 +88,4 @@ export function ScheduleDays({ onOpenPlan }: { onOpenPlan: (planId: string) => v
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.md },
   columns: { flex: 1, flexDirection: 'row', gap: SPACE.xl },
-  secondColumn: { paddingTop: SPACE.xxl },
 });

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '~/components/layout/Column';
 import { Sky } from '~/components/sky/Sky';
@@ -14,7 +14,9 @@ import { RADIUS, SPACE } from '~/theme/tokens';
 import { ColorOverrideContext } from '~/theme/useColors';
 import { useCurrentSky } from './useCurrentSky';
 
-const HEADER_HEIGHT = { short: 190, regular: 236, wide: 316 };
+const MIN_HEADER_HEIGHT = 190;
+/** Home's cards, button and tab bar need this height; the sky takes the rest of the window. */
+const RESERVED_HEIGHT = { oneColumn: 560, twoColumns: 510 };
 
 interface SkyPageProps {
   fixedTimeOfDay?: TimeOfDay;
@@ -25,26 +27,27 @@ interface SkyPageProps {
 /** A header on the sky, and a panel that scrolls over it. The sky stays behind the status bar. */
 export function SkyPage({ fixedTimeOfDay, header, children }: SkyPageProps): ReactNode {
   const styles = useStyles();
-  const topInset = useSafeAreaInsets().top;
-  const { contentStyle, isShort, isTwoColumn } = useLayout();
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const { contentStyle, isTwoColumn } = useLayout();
   const { scene, contentColors, statusBarStyle } = useCurrentSky(fixedTimeOfDay);
   const isFocused = useIsFocused();
   const isVisible = useAppState(
     ({ isForeground, session }) => isFocused && isForeground && !session,
   );
-  const fullHeight = isTwoColumn ? HEADER_HEIGHT.wide : HEADER_HEIGHT.regular;
-  const minHeight = isShort ? HEADER_HEIGHT.short : fullHeight;
+  const reservedHeight = isTwoColumn ? RESERVED_HEIGHT.twoColumns : RESERVED_HEIGHT.oneColumn;
+  const minHeight = Math.max(MIN_HEADER_HEIGHT, safeHeight - reservedHeight);
   const [headerHeight, setHeaderHeight] = useState(minHeight);
 
   return (
     <View style={FLEX.fill}>
       {isVisible && <StatusBar style={statusBarStyle} />}
-      <View style={[styles.sky, { height: topInset + headerHeight + RADIUS.leadCard }]}>
+      <View style={[styles.sky, { height: insets.top + headerHeight + RADIUS.leadCard }]}>
         <Sky {...scene} isActive={isVisible} />
       </View>
       <ScrollView
         bounces={false}
-        style={{ marginTop: topInset }}
+        style={{ marginTop: insets.top }}
         contentContainerStyle={styles.scrollContent}
       >
         <View
