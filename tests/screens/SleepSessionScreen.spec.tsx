@@ -8,10 +8,10 @@ import {
   runAndSettle,
   startSleep,
   tapControl,
-  TEST_CONTROLS,
 } from '@tests/support/renderApp';
 import { createTestRuntime } from '@tests/support/testRuntime';
-import { App } from '~/App';
+import { RuntimeContext } from '~/hooks/useRuntime';
+import { SessionOverlay } from '~/navigation/SessionOverlay';
 
 async function startSession(prepareApp) {
   const app = await createTestRuntime({ now: '2027-01-13T06:55' });
@@ -98,7 +98,9 @@ it('does not render for microphone input within a minute', async () => {
   const onRender = jest.fn();
   await render(
     <Profiler id="app" onRender={onRender}>
-      <App runtime={app.runtime} nativeControls={TEST_CONTROLS} />
+      <RuntimeContext value={app.runtime}>
+        <SessionOverlay />
+      </RuntimeContext>
     </Profiler>,
   );
   await runAndSettle();

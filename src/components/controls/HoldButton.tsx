@@ -68,7 +68,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: SIZE.primaryButton,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.xxs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.border,
