@@ -13,6 +13,7 @@ import {
   MAX_SESSION_MIN,
   type SessionEvent,
   type SleepSession,
+  SNOOZE_MIN,
 } from './sleepSession';
 
 /** How long after its target a tap on an alarm's notification still opens the ringing screen. */
@@ -89,6 +90,13 @@ export function listTravelEvents(
     .flatMap((alarm) => findSkippedOccurrence(alarm, previousTime, time) ?? [])
     .filter((occurrence) => !hasRung(session, occurrence))
     .map((occurrence) => ({ type: 'alarmDue', at: time.now, occurrence }));
+}
+
+/** Shortens a snooze that has become longer than `SNOOZE_MIN` because the clock was set back. */
+export function limitSnooze(session: SleepSession, now: number): SleepSession {
+  const latestEndAt = now + SNOOZE_MIN * MINUTE_MS;
+  const isTooLong = session.state === 'snoozed' && !hasPassed(session.snoozeEndAt, latestEndAt);
+  return isTooLong ? { ...session, snoozeEndAt: latestEndAt } : session;
 }
 
 function hasPassed(deadlineAt: number | null, now: number): boolean {

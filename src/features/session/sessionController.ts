@@ -8,6 +8,7 @@ import {
   findSkippedOccurrence,
   hasExpiredWhileSuspended,
   LATE_TAP_LIMIT_MIN,
+  limitSnooze,
   listTravelEvents,
 } from '~/domain/session/deadlines';
 import {
@@ -104,7 +105,7 @@ export function createSessionController(
   function dispatchEvent(event: SessionEvent): void {
     const previousSession = store.getState().session;
     if (!previousSession) return;
-    const session = reduceSleepSession(previousSession, event);
+    const session = limitSnooze(reduceSleepSession(previousSession, event), clock.getNow());
     if (session === previousSession) return;
 
     previewController.stopPreview();
@@ -173,11 +174,12 @@ export function createSessionController(
     if (session) activateSession(session);
   }
 
-  /** Handles a suspension or a change of time zone since the previous check. */
+  /** Handles a suspension, or a change of the clock or the time zone, since the previous check. */
   function handleTimeJump({ now, timeZone, isForeground }: DeadlineCheck): void {
     const { session, alarms } = store.getState();
     if (!session) return;
     const time = getCurrentTime(clock);
+    store.updateState({ session: limitSnooze(session, time.now) });
     if (!isForeground && hasExpiredWhileSuspended(session, alarms, now, time))
       closeExpiredSession();
     else listTravelEvents(session, alarms, timeZone, time).forEach(dispatchEvent);

@@ -9,6 +9,7 @@ import {
   listDeliveredTimes,
   listPendingTimes,
   relaunchAt,
+  setClock,
   snoozeAlarm,
 } from '@tests/support/nightFixtures';
 
@@ -48,6 +49,26 @@ describe('Snooze', () => {
     expect(listPendingTimes(app)).toEqual(
       expect.arrayContaining(['2027-01-13T06:50', '2027-01-13T07:00']),
     );
+  });
+
+  it('does not grow when the clock is set back during it', async () => {
+    const app = await createRingingRuntime();
+    await snoozeAlarm(app);
+
+    await setClock(app, '2027-01-13T06:00');
+
+    expect(listPendingTimes(app)[0]).toBe('2027-01-13T06:09');
+  });
+
+  it('does not join an earlier snooze after the clock is set back', async () => {
+    const app = await createRingingRuntime();
+    await snoozeAlarm(app);
+    await app.advanceTo('2027-01-13T07:09');
+    await setClock(app, '2027-01-13T06:00');
+
+    await snoozeAlarm(app);
+
+    expect(listPendingTimes(app)[0]).toBe('2027-01-13T06:09');
   });
 
   it('does nothing before the ring', async () => {
