@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { TravelLeg, TravelResponse } from '@contracts/travel';
 import { HttpError } from '@server/http/HttpError';
 import { roundLegs, sumMinutes } from './legs';
@@ -16,7 +16,7 @@ export function estimateTravel(
   traffic: Traffic,
 ): TravelResponse {
   const usualLegs = planTrip(networks, trip);
-  const legs = hasTrafficForMode(traffic, trip) ? planTrip(networks, trip, traffic) : usualLegs;
+  const legs = hasCurrentTraffic(traffic, trip) ? planTrip(networks, trip, traffic) : usualLegs;
   if (!usualLegs || !legs) {
     throw new HttpError('no_route', `No ${trip.mode} route connects origin and destination`);
   }
@@ -25,8 +25,9 @@ export function estimateTravel(
   return { minutes, trafficDelayMin, legs: roundLegs(legs) };
 }
 
-function hasTrafficForMode({ congestion, lineDelays }: Traffic, { mode }: Trip): boolean {
-  return (mode === 'car' && congestion.length > 0) || (mode === 'transit' && lineDelays.size > 0);
+/** Saves the second search when every entry for the mode ended over a day before the arrival. */
+function hasCurrentTraffic({ lastEndAt }: Traffic, { mode, arrivalAt }: Trip): boolean {
+  return mode !== 'walk' && lastEndAt[mode] > arrivalAt - millisecondsInDay;
 }
 
 function planTrip(

@@ -18,6 +18,8 @@ export type LineDelay = TrafficReport['lineDelays'][number] & Period;
 export interface Traffic {
   congestion: Congestion[];
   lineDelays: Map<Platform, LineDelay[]>;
+  /** The end of the last entry that affects each mode; -Infinity without one. */
+  lastEndAt: { car: number; transit: number };
 }
 
 export function buildTraffic(reports: TrafficReport[], platforms: Platform[]): Traffic {
@@ -30,7 +32,13 @@ export function buildTraffic(reports: TrafficReport[], platforms: Platform[]): T
     );
     if (delays.length > 0) lineDelays.set(platform, delays);
   }
-  return { congestion: reports.flatMap((report) => report.congestion).map(addPeriod), lineDelays };
+  const congestion = reports.flatMap((report) => report.congestion).map(addPeriod);
+  const lastEndAt = { car: findLastEndAt(congestion), transit: findLastEndAt(allDelays) };
+  return { congestion, lineDelays, lastEndAt };
+}
+
+function findLastEndAt(periods: Period[]): number {
+  return Math.max(...periods.map((period) => period.endAt));
 }
 
 function addPeriod<Entry extends { startTime: string; endTime: string }>(

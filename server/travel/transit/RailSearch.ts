@@ -15,8 +15,8 @@ const TRANSFER_PENALTY_MIN = 1;
 const SURCHARGE_PENALTY_MIN = 30;
 /** How much earlier than needed the last train of the day may arrive. */
 const MAX_EARLY_ARRIVAL_MIN = 45;
-/** No train covers a straight-line kilometre faster. */
-const BEST_PACE_MIN_PER_KM = 0.23;
+/** No ride, with its wait and transfer, covers a straight-line kilometre faster. */
+const BEST_PACE_MIN_PER_KM: Record<Fare, number> = { ordinary: 0.7, surcharge: 0.23 };
 /** About 50 km. */
 const METROPOLITAN_RANGE_DEG = 0.5;
 
@@ -61,7 +61,7 @@ export class RailSearch {
         next: { access },
       });
     }
-    const minAccessCost = Math.min(...[...originAccess.values()].map((access) => access.cost));
+    const minAccessCost = calculateMinAccessCost(this.query);
     let best: RailJourney | undefined;
     let bestCost = maxCost;
     let ride: Ride | undefined;
@@ -144,13 +144,14 @@ export class RailSearch {
       if (trainsPerHour === 0 || rideMin > availableMin) return;
       headwayMin = Math.max(headwayMin, minutesInHour / (trainsPerHour * frequencyFactor));
       trainType = hop.trainType || trainType;
+      const nodeIndex = hop.from.index;
+      if (!this.frontier.isImprovement(nodeIndex, alightingCost + rideMin)) continue;
       if (!this.isBoardingUseful(hop.from)) continue;
       const waitMin = Math.min(
         deductSharedSlack(calculateWaitMin(headwayMin, isShinkansen), alighting.slackMin),
         availableMin - rideMin,
       );
       const cost = alightingCost + waitMin + rideMin + earlyArrivalMin;
-      const nodeIndex = hop.from.index;
       if (!this.frontier.isImprovement(nodeIndex, cost)) continue;
       this.frontier.pushLabel(
         {
@@ -167,10 +168,29 @@ export class RailSearch {
           earlyArrivalMin,
           alighting,
         },
-        calculateDistanceKm(this.query.origin, hop.from) * BEST_PACE_MIN_PER_KM,
+        calculateMinCost(calculateDistanceKm(this.query.origin, hop.from), fare),
       );
     }
   }
+}
+
+/** Returns a lower bound of the cost of the `distanceKm` that precede a ride at `nextFare`. */
+function calculateMinCost(distanceKm: number, nextFare: Fare): number {
+  const penaltyMin = nextFare === 'surcharge' ? 0 : SURCHARGE_PENALTY_MIN;
+  return Math.min(
+    distanceKm * BEST_PACE_MIN_PER_KM.ordinary,
+    distanceKm * BEST_PACE_MIN_PER_KM.surcharge + penaltyMin,
+  );
+}
+
+/** Returns the least that reaching a first platform adds to the bound of `calculateMinCost`. */
+function calculateMinAccessCost({ origin, originAccess }: RailQuery): number {
+  return Math.min(
+    ...[...originAccess].map(
+      ([platform, { cost }]) =>
+        cost - calculateMinCost(calculateDistanceKm(origin, platform), 'ordinary'),
+    ),
+  );
 }
 
 function isInMetropolitanRange(platform: Platform, place: Coordinate): boolean {
