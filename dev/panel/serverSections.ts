@@ -1,9 +1,9 @@
 import { weatherCodeSchema } from '@contracts/weather';
-import { FakeBilling } from '@dev/billing.fake';
+import type { FakeBilling } from '@dev/billing.fake';
 import { saveSampleNights } from '@dev/samples/sampleNights';
 import type { AppRuntime } from '~/runtime';
 import type { PurchaseStatus } from '~/services/billing';
-import { DevServerClient } from './DevServerClient';
+import type { DevServerClient } from './DevServerClient';
 import type { PanelSection } from './types';
 
 /** A browser's storage holds about 5 MB. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { FakeDialog } from '@dev/dialog.fake';
+import type { FakeDialog } from '@dev/dialog.fake';
 import { Card } from '~/components/Card';
 import { Button } from '~/components/controls/Button';
 import { TitledText } from '~/components/TitledText';

@@ -1,7 +1,7 @@
 import { type AxiosInstance, getAdapter } from 'axios';
-import { DevServerClient } from '@dev/panel/DevServerClient';
+import type { DevServerClient } from '@dev/panel/DevServerClient';
 import { createHttpClient } from '~/services/api/httpClient';
-import { PreviewDevices } from './PreviewDevices';
+import type { PreviewDevices } from './PreviewDevices';
 
 interface PreviewHttpClient {
   httpClient: AxiosInstance;

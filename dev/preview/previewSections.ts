@@ -6,8 +6,8 @@ import { formatFullDateTime, formatPercent } from '~/locale/format';
 import type { AppRuntime } from '~/runtime';
 import { getCurrentTime } from '~/services/clock';
 import { PERMISSION_KINDS, type PermissionStatus } from '~/services/permissions';
-import { ClockDriver } from './ClockDriver';
-import { PreviewDevices } from './PreviewDevices';
+import type { ClockDriver } from './ClockDriver';
+import type { PreviewDevices } from './PreviewDevices';
 
 const NEXT_PERMISSION_STATUS: Record<PermissionStatus, PermissionStatus> = {
   requestable: 'granted',

@@ -1,4 +1,4 @@
-import { PreviewPage } from '@scripts/preview/PreviewPage';
+import type { PreviewPage } from '@scripts/preview/PreviewPage';
 import type { CaptureScreen } from './screenCapture';
 
 async function tourSettings(app: PreviewPage, captureScreen: CaptureScreen): Promise<void> {

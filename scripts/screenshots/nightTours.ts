@@ -1,5 +1,5 @@
 import { weatherCodeSchema } from '@contracts/weather';
-import { PreviewPage } from '@scripts/preview/PreviewPage';
+import type { PreviewPage } from '@scripts/preview/PreviewPage';
 import { WEATHER_NAMES } from '~/locale/common';
 import type { CaptureScreen } from './screenCapture';
 

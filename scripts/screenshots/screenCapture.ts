@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Page, ViewportSize } from '@playwright/test';
 import { PHONE_CONTEXT_OPTIONS } from '@scripts/preview/chromium';
-import { PreviewPage } from '@scripts/preview/PreviewPage';
+import type { PreviewPage } from '@scripts/preview/PreviewPage';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 /** Layout settles over several frames after a resize. */

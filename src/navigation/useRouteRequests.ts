@@ -1,7 +1,7 @@
 import type { NavigationContainerRefWithCurrent, StaticParamList } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppState, useRuntime } from '~/hooks/useRuntime';
-import { ROOT_STACK } from './rootStack';
+import type { ROOT_STACK } from './rootStack';
 
 /** Opens the screens that controllers have requested, once no session covers the navigator. */
 export function useRouteRequests(
