@@ -43,14 +43,14 @@ export function findKnownDestination(
   event: PlannedEvent,
   { home, savedPlaces, tripChoices }: KnownPlaces,
 ): Destination | null {
+  const namedPlace = findSavedPlace(savedPlaces, event.locationText);
+  // A saved place of that name overrides a choice that was made for another event's text.
   const choice =
     findChoice(tripChoices.destinations, getSeriesLocationKey(event)) ??
-    findChoice(tripChoices.destinations, getLocationTextKey(event));
+    (namedPlace ? undefined : findChoice(tripChoices.destinations, getLocationTextKey(event)));
   if (choice && 'endpoint' in choice) return buildDestination(choice.endpoint);
 
-  const savedPlace =
-    savedPlaces.find(({ id }) => id === choice?.savedPlaceId) ??
-    findSavedPlace(savedPlaces, event.locationText);
+  const savedPlace = savedPlaces.find(({ id }) => id === choice?.savedPlaceId) ?? namedPlace;
   if (savedPlace) return savedPlace;
   const isAtHome = home !== null && startsWithPlaceName(event.locationText, HOME_LOCATION_TEXT);
   return isAtHome ? { ...buildDestination(home), name: HOME_LOCATION_TEXT } : null;

@@ -35,6 +35,10 @@ export function updateAnnouncement(plan: EventPlan, now: number): Announcement |
   if (previous?.routeKey !== current.routeKey || previous.bufferMin !== current.bufferMin)
     return current;
   const earlierMin = Math.round((previous.leaveBy - current.leaveBy) / MINUTE_MS);
-  if (earlierMin >= ALERT_THRESHOLD_MIN) return { ...current, alert: { at: now, earlierMin } };
+  // A smaller shift that moves the departure reminder into the past would go unannounced.
+  const remindedLeaveBy = now + DEPARTURE_REMINDER_LEAD_MIN * MINUTE_MS;
+  const skipsReminder = current.leaveBy <= remindedLeaveBy && remindedLeaveBy < previous.leaveBy;
+  if (earlierMin >= ALERT_THRESHOLD_MIN || skipsReminder)
+    return { ...current, alert: { at: now, earlierMin } };
   return earlierMin <= -ALERT_THRESHOLD_MIN ? current : previous;
 }

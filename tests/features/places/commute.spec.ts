@@ -102,6 +102,16 @@ describe('the commute', () => {
     expect([listDepartures(app)[1], listAlerts(app)]).toEqual(['2027-01-13T07:45', []]);
   });
 
+  it("ignores another event's earlier choice for the name of its place", async () => {
+    const app = await createTestRuntime();
+    const plan = await app.addEvent('会議', '2027-01-13T15:00', { locationText: '会社' });
+    app.planController.setDestination(plan, { endpoint: YOKOHAMA });
+
+    await addCommute(app);
+
+    expect(listCommutePlans(app)[1].destination.name).toBe('会社');
+  });
+
   it('ends when its place is deleted', async () => {
     const app = await createTestRuntime();
     const { savedPlaceId } = await addCommute(app);

@@ -1,4 +1,8 @@
-import { createRuntimeWithMeeting, listDeliveries } from '@tests/support/scheduleFixtures';
+import {
+  createRuntimeWithMeeting,
+  findPlan,
+  listDeliveries,
+} from '@tests/support/scheduleFixtures';
 
 const NOW = '2027-01-13T07:30';
 
@@ -30,6 +34,16 @@ describe('the departure reminder', () => {
     await app.advanceTo('2027-01-13T08:15');
 
     expect(listReminders(app)).toMatchObject([{ at: '2027-01-13T07:45' }]);
+  });
+
+  it('is replaced by an alert when a 4-minute shift moves it into the past', async () => {
+    const app = await createRuntimeWithMeeting({ now: '2027-01-13T07:43' });
+    app.monitorController.setMonitoring(findPlan(app).id, true);
+
+    app.backend.trafficDelayMin = 4;
+    await app.advanceTo('2027-01-13T08:15');
+
+    expect(app.notifier.deliveries).toMatchObject([{ title: '出発が4分早まりました' }]);
   });
 
   it('is cancelled by the switch in Settings', async () => {
