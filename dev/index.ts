@@ -1,8 +1,6 @@
 import { Platform } from 'react-native';
 
-// Each platform loads only its own module, because device adapters throw on import in a browser.
- 
-const { startApp } =
-  Platform.OS === 'web' ? require('./preview/previewApp') : require('./phoneApp');
-
-startApp();
+/* eslint-disable @typescript-eslint/no-require-imports --
+   Each platform loads only its own module, because device adapters throw on import in a browser. */
+if (Platform.OS === 'web') require('./preview/previewApp').startApp();
+else require('./phoneApp').startApp();

@@ -6,6 +6,7 @@ export const COMMON_TEXT = {
   cancel: 'キャンセル',
   close: '閉じる',
 
+  closeSheetHint: '前の画面に戻ります',
   done: '完了',
   retry: 'もう一度試す',
   save: '保存',

@@ -15,7 +15,8 @@ export function AppShell(): ReactNode {
   const hasSession = useAppState((state) => state.session !== null);
   return (
     <View style={FLEX.fill}>
-      <View aria-hidden={hasSession} style={FLEX.fill}>
+      {/* A flattened view would be created, and the navigator moved into it, on becoming hidden. */}
+      <View collapsable={false} aria-hidden={hasSession} style={FLEX.fill}>
         <ErrorBoundary FallbackComponent={RenderErrorScreen}>
           <AppNavigation />
         </ErrorBoundary>

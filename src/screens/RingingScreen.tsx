@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '~/components/AppText';
@@ -29,9 +30,12 @@ export function RingingScreen({ session }: { session: SleepSession }): ReactNode
   const move = session.occurrences.map(describeMove).at(-1);
 
   return (
-    <View style={FLEX.fill}>
+    <View style={[FLEX.fill, { backgroundColor: contentColors.screen }]}>
       <StatusBar style={statusBarStyle} />
-      <Sky {...scene} isActive={isForeground} />
+      {/* A failure of the decoration must not remove Snooze and Stop. */}
+      <ErrorBoundary fallback={null}>
+        <Sky {...scene} isActive={isForeground} />
+      </ErrorBoundary>
       <SafeAreaView style={FLEX.fill}>
         <ScrollView contentContainerStyle={[styles.content, isShort && styles.belowMoon]}>
           <ColorOverrideContext value={contentColors}>

@@ -14,7 +14,7 @@ export function ScheduleScreen(): ReactNode {
   );
   return (
     <View style={FLEX.fill}>
-      <View aria-hidden={openPlan !== undefined} style={FLEX.fill}>
+      <View collapsable={false} aria-hidden={openPlan !== undefined} style={FLEX.fill}>
         <ScreenFrame edges={TAB_SCREEN_EDGES}>
           <ScheduleDays onOpenPlan={setOpenPlanId} />
         </ScreenFrame>

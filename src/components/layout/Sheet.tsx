@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNativeControls } from '~/components/controls/nativeControls';
 import { TextInputContext } from '~/components/controls/TextField';
+import { COMMON_TEXT } from '~/locale/common';
 import { createStyleHook } from '~/theme/createStyleHook';
 import { RADIUS, SPACE, WIDTH } from '~/theme/tokens';
 
@@ -22,10 +23,16 @@ interface SheetProps {
   children: ReactNode;
 }
 
-// The library gives its backdrop, handle and background English screen reader labels; these have none.
+// The library gives its backdrop, handle and background English screen reader labels.
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel={COMMON_TEXT.close}
+      accessibilityHint={COMMON_TEXT.closeSheetHint}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
   );
 }
 
@@ -44,6 +51,8 @@ export function Sheet({ header, contentKey, onClose, children }: SheetProps): Re
   return (
     <BottomSheet
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       snapPoints={SNAP_POINTS}
       topInset={useSafeAreaInsets().top}
       enableDynamicSizing={false}
