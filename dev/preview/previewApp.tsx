@@ -33,7 +33,7 @@ export function startApp(): void {
   const { now, serverPort } = querySchema.parse(
     Object.fromEntries(new URLSearchParams(location.search)),
   );
-  const serverUrl = `http://127.0.0.1:${serverPort}`;
+  const serverUrl = `http://${location.hostname}:${serverPort}`;
   const server = new DevServerClient(serverUrl);
   const devices = new PreviewDevices(now);
   const billing = new FakeBilling(devices.clock);
