@@ -65,6 +65,20 @@ export function synthesizeSnoring(options: SignalOptions): Float32Array {
   return normalizeLevel(signal, levelDbfs);
 }
 
+/** One breath: even turbulence through two broad resonances of the airway. */
+export function synthesizeBreath(options: SignalOptions): Float32Array {
+  const { sampleRate, levelDbfs, seed } = options;
+  const getRandom = createRandomSource(seed);
+  const filterThroat = createResonator(getRandom(400, 1300), getRandom(250, 700), sampleRate);
+  const filterNose = createResonator(getRandom(1700, 3200), getRandom(250, 700), sampleRate);
+  const signal = allocateSignal(options);
+  for (let index = 0; index < signal.length; index++) {
+    const noise = filterNose(filterThroat(getRandom(-1, 1)));
+    signal[index] = noise * computeSineEnvelope(index / signal.length);
+  }
+  return normalizeLevel(signal, levelDbfs);
+}
+
 /** About six syllables a second, with changing vowels and a moving pitch. */
 export function synthesizeSpeech(options: SignalOptions): Float32Array {
   const { sampleRate, durationSec, levelDbfs, seed } = options;

@@ -34,6 +34,7 @@ function parseLinearWav(bytes: Uint8Array): WaveFile {
 export function decodeWav(bytes: Uint8Array): PcmBuffer {
   const wav = parseLinearWav(bytes);
   const { audioFormat, bitsPerSample, numChannels, sampleRate } = wav.fmt as FormatChunk;
+  if (numChannels === 0) throw new Error('The fmt chunk declares 0 channels');
   const interleaved = wav.getSamples(true, Float32Array);
   if (interleaved.length === 0) throw new Error('The data chunk holds no samples');
   const fullScale = audioFormat === FORMAT_CODES.float ? 1 : 2 ** (bitsPerSample - 1);

@@ -19,11 +19,12 @@ export interface Example extends Pick<Clip, 'label' | 'source'> {
   prominence: number;
 }
 
-export function listBursts({ samples, sampleRate }: PcmBuffer): Burst[] {
+export function listBursts({ samples, sampleRate }: PcmBuffer, isPlaybackActive = false): Burst[] {
   const bursts: Burst[] = [];
   const stream = createBurstStream({
     sampleRate,
     originSec: 0,
+    isPlaybackActive: () => isPlaybackActive,
     onBurst: (burst) => bursts.push(burst),
   });
   stream.addSamples(samples);

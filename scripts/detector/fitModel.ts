@@ -20,7 +20,8 @@ interface ScoreDefinition {
   featureNames: FeatureName[];
 }
 
-export const LABEL_WEIGHTS: Record<Example['label'], number> = {
+/** Telling snoring from breathing, and both from activity, matters most to the stages. */
+const LABEL_WEIGHTS: Record<Example['label'], number> = {
   snore: 2,
   breathing: 2,
   talk: 1,
@@ -28,7 +29,7 @@ export const LABEL_WEIGHTS: Record<Example['label'], number> = {
   noise: 1,
 };
 
-export const SCORE_DEFINITIONS: Record<ScoreName, ScoreDefinition> = {
+const SCORE_DEFINITIONS: Record<ScoreName, ScoreDefinition> = {
   snore: {
     positiveLabels: ['snore'],
     minProminence: 0.5,
@@ -43,13 +44,12 @@ export const SCORE_DEFINITIONS: Record<ScoreName, ScoreDefinition> = {
       'lowMidDb',
       'midDb',
       'highMidDb',
-      'trebleDb',
       'flatnessDb',
+      'resonance',
       'lowResonance',
       'highResonance',
       'tonality',
       'formantStability',
-      'voicedShare',
       'flutter',
       'roughness',
       'impulsiveness',
@@ -59,21 +59,21 @@ export const SCORE_DEFINITIONS: Record<ScoreName, ScoreDefinition> = {
     positiveLabels: ['talk'],
     minProminence: 0.3,
     featureNames: [
-      'lengthDeviation',
       'attackDb',
+      'temporalCentroid',
       'modulationDepth',
-      'syllableRate',
       'trebleJitter',
       'bassTrebleCorrelation',
+      'flatnessDb',
+      'resonance',
       'flux',
       'diversity',
+      'drift',
       'centroidMovement',
-      'resonance',
-      'speechPitchShare',
       'highPitchShare',
       'pitchMovement',
+      'flutter',
       'roughness',
-      'bassDb',
     ],
   },
   movement: {
@@ -86,15 +86,12 @@ export const SCORE_DEFINITIONS: Record<ScoreName, ScoreDefinition> = {
       'modulationDepth',
       'trebleJitter',
       'resonance',
-      'lowResonance',
       'highResonance',
-      'tonality',
-      'formantStability',
+      'drift',
       'voicedShare',
-      'speechPitchShare',
+      'pitchMovement',
       'flutter',
       'roughness',
-      'impulsiveness',
     ],
   },
   breath: {
@@ -103,23 +100,24 @@ export const SCORE_DEFINITIONS: Record<ScoreName, ScoreDefinition> = {
     featureNames: [
       'lengthDeviation',
       'pulseLengthDeviation',
+      'pulseSec',
       'sustain',
       'attackDb',
-      'temporalCentroid',
-      'modulationDepth',
       'trebleJitter',
       'bassTrebleCorrelation',
-      'lowMidDb',
+      'bassDb',
       'midDb',
+      'highMidDb',
+      'lowFrequencyShare',
       'flatnessDb',
-      'resonance',
+      'lowResonance',
       'highResonance',
       'tonality',
       'formantStability',
       'flux',
+      'drift',
       'highPitchShare',
       'flutter',
-      'impulsiveness',
     ],
   },
 };
@@ -128,7 +126,7 @@ function roundWeight(value: number): number {
   return Number(value.toPrecision(SIGNIFICANT_DIGITS));
 }
 
-export function fitScore(name: ScoreName, examples: readonly Example[]): WeightedSum {
+function fitScore(name: ScoreName, examples: readonly Example[]): WeightedSum {
   const { positiveLabels, minProminence, featureNames } = SCORE_DEFINITIONS[name];
 
   function listObservations(isPositive: boolean, totalWeight: number): Observation[] {

@@ -1,5 +1,6 @@
 import {
   convertToPcm,
+  synthesizeBreath,
   synthesizeKnock,
   synthesizeRustle,
   synthesizeSnoring,
@@ -60,7 +61,25 @@ function synthesizeFabric({ durationSec, levelDbfs, seed }: SignalOptions): Floa
   return normalizeLevel(signal, levelDbfs);
 }
 
+/** A passing vehicle or distant thunder: as low and as gradual as a snore, but aperiodic. */
+function synthesizeRumble({ durationSec, levelDbfs, seed }: SignalOptions): Float32Array {
+  const getRandom = createRandomSource(seed);
+  const filterRumble = createResonator(getRandom(50, 250), getRandom(100, 400), SAMPLE_RATE);
+  const length = Math.round(durationSec * SAMPLE_RATE);
+  const signal = new Float32Array(length).map(
+    (_, index) => filterRumble(getRandom(-1, 1)) * computeSineEnvelope(index / length),
+  );
+  return normalizeLevel(signal, levelDbfs);
+}
+
 const RECIPES: Recipe[] = [
+  { label: 'noise', synthesizeSignal: synthesizeRumble, durationRangeSec: [1, 5], clipCount: 12 },
+  {
+    label: 'breathing',
+    synthesizeSignal: synthesizeBreath,
+    durationRangeSec: [0.6, 2.5],
+    clipCount: 10,
+  },
   {
     label: 'movement',
     synthesizeSignal: synthesizeFabric,
@@ -75,7 +94,7 @@ const RECIPES: Recipe[] = [
   },
   { label: 'snore', synthesizeSignal: synthesizeSnoring, durationRangeSec: [2, 3], clipCount: 4 },
   { label: 'talk', synthesizeSignal: synthesizeSpeech, durationRangeSec: [1.5, 5], clipCount: 4 },
-  { label: 'noise', synthesizeSignal: synthesizeKnock, durationRangeSec: [0.2, 1], clipCount: 6 },
+  { label: 'noise', synthesizeSignal: synthesizeKnock, durationRangeSec: [0.2, 1], clipCount: 16 },
 ];
 
 /** Recordings of bedding are scarce, so most of these clips are movement. */

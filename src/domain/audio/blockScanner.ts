@@ -49,11 +49,14 @@ function measureFrameLevels(samples: Int16Array, sampleRate: number): number[] {
  * Most of a night is quiet, so the scanner computes one spectrum per block, the probe, and
  * analyses every frame only around a sound.
  */
-export function createBlockScanner(sampleRate: number): BlockScanner {
+export function createBlockScanner(
+  sampleRate: number,
+  isPlaybackActive: () => boolean,
+): BlockScanner {
   const resampler = createResampler(sampleRate, ANALYSIS_RATE);
   const computeBinPowers = createSpectrumAnalyzer();
   const analyzeFrame = createFrameAnalyzer();
-  const estimateFloor = createNoiseFloorEstimator();
+  const estimateFloor = createNoiseFloorEstimator(isPlaybackActive);
   let skippedBlock: Block | null = null;
   let isSoundOngoing = false;
 
@@ -72,7 +75,8 @@ export function createBlockScanner(sampleRate: number): BlockScanner {
   function listFrames(block: Block, hasImpulse: boolean): Frame[] {
     const probeSamples = resampler.resampleBlock(block.samples, FRAME_LENGTH);
     const probePowers = sumBandPowers(computeBinPowers(probeSamples));
-    const floorPowers = estimateFloor(block.startSec, probePowers);
+    const floorPowers = estimateFloor(probePowers);
+    if (!floorPowers) return [];
     const isProbeAudible = measureSnrDb(probePowers, floorPowers) >= THRESHOLDS.audibleSnrDb;
     if (!isSoundOngoing && !isProbeAudible && !hasImpulse) return [];
     const blocks = skippedBlock ? [skippedBlock, block] : [block];

@@ -12,6 +12,7 @@ export interface BurstStreamOptions {
   sampleRate: number;
   /** Time of the first sample. */
   originSec: number;
+  isPlaybackActive(): boolean;
   onBurst(burst: Burst): void;
   onLevel?(timeSec: number, levelDbfs: number): void;
   /** Called after each block. No later burst starts before `timeSec`. */
@@ -28,7 +29,7 @@ export interface BurstStream {
 
 /** Finds bursts in PCM of one sample rate. Its fixed blocks make the buffer size irrelevant. */
 export function createBurstStream(options: BurstStreamOptions): BurstStream {
-  const { sampleRate, originSec, onBurst, onLevel, onProgress } = options;
+  const { sampleRate, originSec, isPlaybackActive, onBurst, onLevel, onProgress } = options;
   if (!(sampleRate >= MIN_SAMPLE_RATE && sampleRate <= MAX_SAMPLE_RATE)) {
     throw new RangeError(
       `sampleRate must be ${MIN_SAMPLE_RATE} to ${MAX_SAMPLE_RATE} Hz, received ${sampleRate}`,
@@ -36,7 +37,7 @@ export function createBurstStream(options: BurstStreamOptions): BurstStream {
   }
   const countSamples = (durationSec: number): number => Math.round(durationSec * sampleRate);
   const history = createRingBuffer(countSamples(HISTORY_SEC));
-  const scanner = createBlockScanner(sampleRate);
+  const scanner = createBlockScanner(sampleRate, isPlaybackActive);
   const segmenter = createBurstSegmenter(onBurst);
   let blockIndex = 0;
 

@@ -4,8 +4,8 @@ import { THRESHOLDS } from './thresholds';
 
 /** A run of audible frames with the short pauses between them: one snore, phrase or rustle. */
 export interface Burst {
-  /** True when the previous burst ended only because it reached `maxBurstSec`. */
-  isContinuation: boolean;
+  /** Precedes the first frame if this burst continues one that reached `maxBurstSec`. */
+  onsetSec: number;
   frames: readonly Frame[];
   pulseFrames: readonly Frame[];
 }
@@ -22,6 +22,7 @@ export function createBurstSegmenter(onBurst: (burst: Burst) => void): BurstSegm
   let openFrames: Frame[] = [];
   let lastActiveSec = 0;
   let peakSnrDb = 0;
+  let onsetSec = 0;
   let truncatedAtSec = -Infinity;
 
   function isActive(frame: Frame): boolean {
@@ -33,11 +34,8 @@ export function createBurstSegmenter(onBurst: (burst: Burst) => void): BurstSegm
     const frames = openFrames
       .slice(openFrames.findIndex(isActive))
       .filter((frame) => frame.startSec <= lastActiveSec);
-    return {
-      isContinuation: frames[0].startSec - truncatedAtSec <= THRESHOLDS.maxPauseSec,
-      frames,
-      pulseFrames: selectPulseFrames(frames),
-    };
+    if (frames[0].startSec - truncatedAtSec > THRESHOLDS.maxPauseSec) onsetSec = frames[0].startSec;
+    return { onsetSec, frames, pulseFrames: selectPulseFrames(frames) };
   }
 
   function advanceTime(timeSec: number): void {

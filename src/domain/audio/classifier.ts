@@ -19,18 +19,12 @@ export const NECESSARY_CONDITIONS: Record<ScoreName, (features: Features) => boo
     lowFrequencyShare >= THRESHOLDS.minSnoreLowFrequencyShare,
   talk: ({ durationSec, voiceBandShare }) =>
     durationSec > THRESHOLDS.minTalkSec && voiceBandShare >= THRESHOLDS.minTalkVoiceBandShare,
-  movement: ({ durationSec }) =>
-    durationSec > THRESHOLDS.minMovementSec && durationSec < THRESHOLDS.maxBurstSec,
+  movement: ({ durationSec, voicedShare }) =>
+    voicedShare <= THRESHOLDS.maxMovementVoicedShare &&
+    durationSec > THRESHOLDS.minMovementSec &&
+    durationSec < THRESHOLDS.maxBurstSec,
   breath: () => true,
 };
-
-/** In order of precedence. */
-const MIN_SCORES: [ScoreName, number][] = [
-  ['talk', THRESHOLDS.minTalkScore],
-  ['snore', THRESHOLDS.minSnoreScore],
-  ['movement', THRESHOLDS.minMovementScore],
-  ['breath', THRESHOLDS.minBreathScore],
-];
 
 function computeScore({ bias, weights }: WeightedSum, features: Features): number {
   return Object.entries(weights).reduce(
@@ -39,10 +33,22 @@ function computeScore({ bias, weights }: WeightedSum, features: Features): numbe
   );
 }
 
-export function classifyBurst(features: Features, model: ScoreModel): BurstClass {
-  const match = MIN_SCORES.find(
-    ([name, minScore]) =>
-      NECESSARY_CONDITIONS[name](features) && computeScore(model[name], features) >= minScore,
+/** `followsBreath` is true when a breath or snore ended at most one breath period earlier. */
+export function classifyBurst(
+  features: Features,
+  model: ScoreModel,
+  followsBreath: boolean,
+): BurstClass {
+  const scoreClass = (name: ScoreName): number =>
+    NECESSARY_CONDITIONS[name](features) ? computeScore(model[name], features) : -Infinity;
+  if (scoreClass('talk') >= THRESHOLDS.minTalkScore) return 'talk';
+  if (scoreClass('snore') >= THRESHOLDS.minSnoreScore) return 'snore';
+  const breathScore = scoreClass('breath');
+  const minMovementScore = Math.max(
+    THRESHOLDS.minMovementScore,
+    breathScore - THRESHOLDS.maxBreathLeadScore,
   );
-  return match?.[0] ?? 'other';
+  if (scoreClass('movement') >= minMovementScore) return 'movement';
+  const minBreathScore = followsBreath ? THRESHOLDS.minNextBreathScore : THRESHOLDS.minBreathScore;
+  return breathScore >= minBreathScore ? 'breath' : 'other';
 }

@@ -9,6 +9,8 @@ import {
 import { computeSum } from './signal/statistics';
 import { THRESHOLDS } from './thresholds';
 
+const { max } = Math;
+
 /** Share of the noise floor that spectral subtraction leaves in a band. */
 const RESIDUAL_FLOOR_SHARE = 0.3;
 
@@ -40,7 +42,7 @@ export function measureSnrDb(bandPowers: Spectrum, floorPowers: Spectrum): numbe
 
 function subtractFloor(bandPowers: Spectrum, floorPowers: Spectrum): Spectrum {
   return bandPowers.map((power, band) =>
-    Math.max(power - floorPowers[band], RESIDUAL_FLOOR_SHARE * floorPowers[band]),
+    max(power - floorPowers[band], RESIDUAL_FLOOR_SHARE * floorPowers[band]),
   );
 }
 

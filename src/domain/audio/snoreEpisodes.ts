@@ -4,7 +4,11 @@ import { THRESHOLDS } from './thresholds';
 
 function isPeriodic(snores: readonly Span[]): boolean {
   const periodsSec = mapPairs(snores, 1, (earlier, later) => later.startSec - earlier.startSec);
-  return Math.max(...periodsSec) <= THRESHOLDS.maxSnorePeriodRatio * Math.min(...periodsSec);
+  const breathPeriodSec = Math.min(...periodsSec);
+  return (
+    breathPeriodSec <= THRESHOLDS.maxBreathPeriodSec &&
+    Math.max(...periodsSec) <= THRESHOLDS.maxSnorePeriodRatio * breathPeriodSec
+  );
 }
 
 /** Returns a function that takes each snore, and reports the episode that it starts or extends. */

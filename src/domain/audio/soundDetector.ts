@@ -37,8 +37,10 @@ export function createSoundDetector(options: SoundDetectorOptions): SoundDetecto
   let elapsedSec = 0;
 
   function addBurst(burst: Burst): void {
-    if (playbackMask.isMasked(burst)) return;
-    tracker.addBurst(burst, classifyBurst(measureFeatures(burst), model));
+    const followsBreath = tracker.isBreathingAudible(burst.frames[0].startSec);
+    const features = measureFeatures(burst);
+    const burstClass = classifyBurst(features, model, followsBreath);
+    if (!playbackMask.isMasked(burst, burstClass, features)) tracker.addBurst(burst, burstClass);
   }
 
   function closeStream(): void {
@@ -58,6 +60,7 @@ export function createSoundDetector(options: SoundDetectorOptions): SoundDetecto
     stream ??= createBurstStream({
       sampleRate,
       originSec: elapsedSec,
+      isPlaybackActive: playbackMask.isActive,
       onBurst: addBurst,
       onLevel: tracker.addLevel,
       onProgress: tracker.advanceTime,
@@ -70,7 +73,10 @@ export function createSoundDetector(options: SoundDetectorOptions): SoundDetecto
     const endSec = elapsedSec + durationSec;
     closeStream();
     tracker.addLevel(elapsedSec, levelDbfs);
-    tracker.addUnclassifiedSpan({ startSec: elapsedSec, endSec, peakDbfs: levelDbfs });
+    // A level alone cannot separate a sound from the app's own playback.
+    if (!playbackMask.isActive()) {
+      tracker.addUnclassifiedSpan({ startSec: elapsedSec, endSec, peakDbfs: levelDbfs });
+    }
     tracker.advanceTime(endSec);
     return finishInput(levelDbfs, durationSec);
   }

@@ -1,6 +1,11 @@
 import type { Frame } from './frames';
+import { convertDbToPower, convertPowerToDb } from './signal/decibels';
 import { HOP_SEC } from './signal/spectrum';
+import { computeSum } from './signal/statistics';
 import type { SoundKind } from './types';
+
+/** 120 ms, close to the "fast" time constant of a sound level meter. */
+const PEAK_FRAME_COUNT = 6;
 
 export interface Span {
   startSec: number;
@@ -10,11 +15,17 @@ export interface Span {
 
 export type SoundListener = (kind: SoundKind, span: Span) => void;
 
+function measurePeakDbfs(frames: readonly Frame[]): number {
+  const powers = frames.map((frame) => convertDbToPower(frame.levelDbfs));
+  const sums = powers.map((_, index) => computeSum(powers.slice(index, index + PEAK_FRAME_COUNT)));
+  return convertPowerToDb(Math.max(...sums) / PEAK_FRAME_COUNT);
+}
+
 export function measureSpan(frames: readonly Frame[]): Span {
   return {
     startSec: frames[0].startSec,
     endSec: frames[frames.length - 1].startSec + HOP_SEC,
-    peakDbfs: Math.max(...frames.map((frame) => frame.levelDbfs)),
+    peakDbfs: measurePeakDbfs(frames),
   };
 }
 

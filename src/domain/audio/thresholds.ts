@@ -1,7 +1,7 @@
 /** The detector's decision thresholds. Each name ends in its unit; scores are log-odds. */
 export const THRESHOLDS = {
-  // Noise floor: the mean spectrum of the quietest probes of the last `floorWindowSec`.
-  floorWindowSec: 20,
+  // Noise floor: the mean spectrum of the quietest probes of the last 20 s.
+  floorProbeCount: 100,
   floorQuantile: 0.1,
   floorToleranceDb: 1.5,
 
@@ -37,20 +37,29 @@ export const THRESHOLDS = {
   minSnoreCount: 3,
   snoreWindowSec: 30,
   minBreathPeriodSec: 2,
+  maxBreathPeriodSec: 10,
   /** Allows one silent breath between two snores. */
   maxSnorePeriodRatio: 2.5,
 
   // Talk: a voice-band burst of more than 1 s.
-  minTalkScore: 1.5,
+  minTalkScore: 1.8,
   minTalkSec: 1,
   minTalkVoiceBandShare: 0.25,
 
   // Movement: a short, unvoiced, broadband rustle.
-  minMovementScore: -1,
+  minMovementScore: -1.4,
+  /** A rustle that scores this much higher as breathing is breathing. */
+  maxBreathLeadScore: 1.5,
+  maxMovementVoicedShare: 0.5,
   minMovementSec: 0.25,
+  maxMovementSec: 12,
 
-  // Noise: any other sound, except breathing, that is 15 dB above the baseline.
-  minBreathScore: -1.5,
+  // Breathing gives no event.
+  minBreathScore: -0.8,
+  /** Applies while breathing is audible, because breaths come in series. */
+  minNextBreathScore: -2.4,
+
+  // Noise: any other sound that is 15 dB above the baseline.
   baselineWindowSec: 600,
   noiseOverBaselineDb: 15,
   /** After an appliance starts, the baseline lags for minutes; the recent median does not. */
@@ -60,4 +69,16 @@ export const THRESHOLDS = {
   // Merging of talk, movement and noise bursts into one sound.
   maxSoundGapSec: 2,
   maxSoundSec: 30,
+
+  // The app's own playback.
+  playbackProbeShare: 0.6,
+  playbackFloorMarginDb: 1,
+  /** The noise floor needs this long to learn a sound. An alarm fades in for 20 s first. */
+  ambientSettlingSec: 15,
+  alarmSettlingSec: 35,
+  /** Covers the output latency and the room's reverberation. */
+  playbackTailSec: 1,
+  soundOverPlaybackDb: 10,
+  /** A snore with this much flutter counts at any level. A roll of thunder stays below 0.2. */
+  snoreOverPlaybackFlutter: 0.3,
 } as const;

@@ -13,13 +13,11 @@ import {
 } from '~/domain/audio/signal/statistics';
 import type { Segment } from './segment';
 
-const { abs, log, max, min } = Math;
+const { abs, log, max } = Math;
 
 const TYPICAL_BREATH_SEC = 1.1;
 const SUSTAIN_RANGE_DB = 8;
 const ATTACK_RANGE_DB = 18;
-const SYLLABLE_RANGE_DB = 15;
-const SYLLABLE_PROMINENCE_DB = 4;
 
 function listBandLevelsDb({ frames }: Segment, lowHz: number, highHz: number): number[] {
   const [start, end] = [lowHz, highHz].map(findBandIndex);
@@ -34,11 +32,6 @@ export function measureBreathLengthDeviation({ frames }: Segment): number {
 /** Logarithm of the time near the peak level. Airflow sustains a sound; an impact decays. */
 export function measureSustain({ levelsDb, peakDb }: Segment): number {
   return log(levelsDb.filter((levelDb) => levelDb > peakDb - SUSTAIN_RANGE_DB).length * HOP_SEC);
-}
-
-/** High for sparse impacts such as footsteps and ticks. */
-export function measureCrestDb({ frames, levelsDb }: Segment): number {
-  return max(...levelsDb) - convertPowerToDb(computeMean(frames.map((frame) => frame.power)));
 }
 
 /** The steepest rise in 40 ms. Knocks, barks and coughs start at once; friction builds up. */
@@ -58,21 +51,6 @@ export function measureTemporalCentroid({ frames }: Segment): number {
 export function measureModulationDepth({ frames }: Segment): number {
   const snrsDb = frames.map((frame) => frame.snrDb);
   return log(0.1 + computeRms(subtractSeries(smoothSeries(snrsDb, 1), smoothSeries(snrsDb, 10))));
-}
-
-/** Distinct level peaks per second. */
-export function measureSyllableRate({ levelsDb, peakDb }: Segment): number {
-  let syllableCount = 0;
-  let isRising = true;
-  let extremeDb = -Infinity;
-  for (const levelDb of smoothSeries(levelsDb, 1)) {
-    extremeDb = isRising ? max(extremeDb, levelDb) : min(extremeDb, levelDb);
-    if (abs(levelDb - extremeDb) <= SYLLABLE_PROMINENCE_DB) continue;
-    if (isRising && extremeDb > peakDb - SYLLABLE_RANGE_DB) syllableCount++;
-    isRising = !isRising;
-    extremeDb = levelDb;
-  }
-  return syllableCount / max(1, levelsDb.length * HOP_SEC);
 }
 
 /** Logarithm of the treble's frame-to-frame jitter. Fabric and consonants crackle; breath is even. */

@@ -4,10 +4,8 @@ import {
   measureAttackDb,
   measureBassTrebleCorrelation,
   measureBreathLengthDeviation,
-  measureCrestDb,
   measureModulationDepth,
   measureSustain,
-  measureSyllableRate,
   measureTemporalCentroid,
   measureTrebleJitter,
 } from './envelope';
@@ -15,6 +13,7 @@ import { buildSegment, type Segment } from './segment';
 import {
   measureCentroidMovement,
   measureDiversity,
+  measureDrift,
   measureFlux,
   measureFormantStability,
 } from './spectralChange';
@@ -25,29 +24,21 @@ import {
   measureResonance,
   measureTonality,
 } from './spectralShape';
-import {
-  measureHighPitchShare,
-  measurePitchMovement,
-  measureSpeechPitchShare,
-  measureVoicedShare,
-} from './voicing';
+import { measureHighPitchShare, measurePitchMovement, measureVoicedShare } from './voicing';
 import { measureFlutter, measureImpulsiveness, measureRoughness } from './waveform';
 
 const FEATURE_FUNCTIONS = {
   durationSec: ({ whole }) => whole.frames.length * HOP_SEC,
   voiceBandShare: ({ whole }) => measureBandShare(whole, 125, 4000),
   lengthDeviation: ({ whole }) => measureBreathLengthDeviation(whole),
-  crestDb: ({ whole }) => measureCrestDb(whole),
   attackDb: ({ whole }) => measureAttackDb(whole),
   modulationDepth: ({ whole }) => measureModulationDepth(whole),
-  syllableRate: ({ whole }) => measureSyllableRate(whole),
   trebleJitter: ({ whole }) => measureTrebleJitter(whole),
   bassTrebleCorrelation: ({ whole }) => measureBassTrebleCorrelation(whole),
   flux: ({ whole }) => measureFlux(whole),
   diversity: ({ whole }) => measureDiversity(whole),
   centroidMovement: ({ whole }) => measureCentroidMovement(whole),
   resonance: ({ whole }) => measureResonance(whole, 0, 6000),
-  speechPitchShare: ({ whole }) => measureSpeechPitchShare(whole),
   highPitchShare: ({ whole }) => measureHighPitchShare(whole),
   pitchMovement: ({ whole }) => measurePitchMovement(whole),
   pulseSec: ({ pulse }) => pulse.frames.length * HOP_SEC,
@@ -59,11 +50,11 @@ const FEATURE_FUNCTIONS = {
   lowMidDb: ({ pulse }) => measureBandShareDb(pulse, 275, 500),
   midDb: ({ pulse }) => measureBandShareDb(pulse, 1000, 2000),
   highMidDb: ({ pulse }) => measureBandShareDb(pulse, 2000, 3500),
-  trebleDb: ({ pulse }) => measureBandShareDb(pulse, 3500, 6000),
   flatnessDb: ({ pulse }) => measureFlatnessDb(pulse),
   lowResonance: ({ pulse }) => measureResonance(pulse, 200, 1000),
   highResonance: ({ pulse }) => measureResonance(pulse, 1000, 5000),
   tonality: ({ pulse }) => measureTonality(pulse),
+  drift: ({ pulse }) => measureDrift(pulse),
   formantStability: ({ pulse }) => measureFormantStability(pulse),
   voicedShare: ({ pulse }) => measureVoicedShare(pulse),
   flutter: ({ pulse }) => measureFlutter(pulse),

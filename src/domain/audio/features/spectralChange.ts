@@ -40,6 +40,11 @@ export function measureDiversity({ meanPowers, slicePowers }: Segment): number {
   return computeMean(slicePowers.map((powers) => computeHellingerDistance(powers, meanPowers)));
 }
 
+/** Distance between slices 160 ms apart. Speech changes within one pulse; a cough does not. */
+export function measureDrift({ slicePowers }: Segment): number {
+  return computeMean(mapPairs(slicePowers, 2, computeHellingerDistance));
+}
+
 /** Near 1 when resonances stay in place, as those of a relaxed airway do. */
 export function measureFormantStability(segment: Segment): number {
   const ripplesDb = listSliceSnrsDb(segment).map((snrsDb) => detrendSeries(snrsDb, 3));

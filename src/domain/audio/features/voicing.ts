@@ -29,10 +29,6 @@ export function measureVoicedShare({ activeFrames }: Segment): number {
   return computeShare(activeFrames, isVoiced);
 }
 
-export function measureSpeechPitchShare({ activeFrames }: Segment): number {
-  return computeShare(activeFrames, hasSpeechPitch);
-}
-
 /** Cats, babies, dogs and sirens are pitched above adult speech. */
 export function measureHighPitchShare({ activeFrames }: Segment): number {
   return computeShare(

@@ -26,13 +26,15 @@ function findHighestPeak(transform: Float64Array): Pitch {
   let pitch = NO_PITCH;
   for (let lag = MIN_LAG; lag <= MAX_LAG; lag++) {
     const peak = transform[2 * lag];
-    const harmonicity = peak / transform[0];
-    if (!(harmonicity > pitch.harmonicity)) continue;
     const before = transform[2 * lag - 2];
     const after = transform[2 * lag + 2];
     if (peak <= before || peak < after) continue;
-    const parabolicOffset = (before - after) / (2 * (before - 2 * peak + after));
-    pitch = { harmonicity, pitchHz: LAGS_PER_SEC / (lag + parabolicOffset) };
+    // Without parabolic interpolation, a period between two lags would lose to its double.
+    const offset = (before - after) / (2 * (before - 2 * peak + after));
+    const harmonicity = (peak - (offset * (before - after)) / 4) / transform[0];
+    if (harmonicity > pitch.harmonicity) {
+      pitch = { harmonicity, pitchHz: LAGS_PER_SEC / (lag + offset) };
+    }
   }
   return pitch;
 }

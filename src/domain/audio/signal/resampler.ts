@@ -13,7 +13,7 @@ export interface Resampler {
   resampleBlock(input: Int16Array, outputLength: number): Float64Array;
 }
 
-function createKernel(tapCount: number, phase: number, lobeLength: number): number[] {
+function createKernel(tapCount: number, phase: number, lobeLength: number): Float64Array {
   const taps = Array.from({ length: tapCount }, (_, index) => {
     const angle = (PI * (index + 1 - tapCount / 2 - phase)) / lobeLength;
     if (angle === 0) return 1;
@@ -21,7 +21,7 @@ function createKernel(tapCount: number, phase: number, lobeLength: number): numb
     return (sin(angle) / angle) * cos(angle / (2 * LOBE_COUNT)) ** 2;
   });
   const gain = computeSum(taps);
-  return taps.map((tap) => tap / gain);
+  return Float64Array.from(taps, (tap) => tap / gain);
 }
 
 /** Returns a polyphase resampler with a Hann-windowed sinc kernel. */
@@ -42,7 +42,10 @@ export function createResampler(inputRate: number, outputRate: number): Resample
         const start = position | 0;
         const kernel = kernels[((position - start) * PHASE_COUNT) | 0];
         let sum = 0;
-        for (let tap = 0; tap < tapCount; tap++) sum += kernel[tap] * input[start + tap];
+        // Two taps per iteration halve the overhead of the detector's hottest loop.
+        for (let tap = 0; tap < tapCount; tap += 2) {
+          sum += kernel[tap] * input[start + tap] + kernel[tap + 1] * input[start + tap + 1];
+        }
         output[index] = sum;
       }
       return output;

@@ -1,3 +1,5 @@
+const { ceil, max, min, sqrt } = Math;
+
 export function computeSum(values: readonly number[], start = 0, end = values.length): number {
   let sum = 0;
   for (let index = start; index < end; index++) sum += values[index];
@@ -16,7 +18,7 @@ export function computeStandardDeviation(values: readonly number[]): number {
 
 /** Returns the nearest-rank quantile, or 0 for no values; `fraction` is in (0, 1]. */
 export function computeQuantile(values: readonly number[], fraction: number): number {
-  return new Float64Array(values).sort()[Math.ceil(fraction * values.length) - 1] ?? 0;
+  return new Float64Array(values).sort()[ceil(fraction * values.length) - 1] ?? 0;
 }
 
 export function computeMedian(values: readonly number[]): number {
@@ -41,7 +43,7 @@ export function mapPairs<Item, Result>(
 }
 
 export function computeRms(values: readonly number[]): number {
-  return Math.sqrt(computeMean(values.map((value) => value * value)));
+  return sqrt(computeMean(values.map((value) => value * value)));
 }
 
 export function subtractSeries(left: readonly number[], right: readonly number[]): number[] {
@@ -51,8 +53,8 @@ export function subtractSeries(left: readonly number[], right: readonly number[]
 /** Returns the moving average over `radius` values on each side. */
 export function smoothSeries(values: readonly number[], radius: number): number[] {
   return values.map((_, index) => {
-    const start = Math.max(0, index - radius);
-    const end = Math.min(values.length, index + radius + 1);
+    const start = max(0, index - radius);
+    const end = min(values.length, index + radius + 1);
     return computeSum(values, start, end) / (end - start);
   });
 }
