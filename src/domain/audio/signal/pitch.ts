@@ -12,6 +12,8 @@ const MIN_LAG = floor(LAGS_PER_SEC / MAX_PITCH_HZ);
 const MAX_LAG = floor(LAGS_PER_SEC / MIN_PITCH_HZ);
 /** Subtracting twice the mean noise power removes most noise-only bins. */
 const OVERSUBTRACTION = 2;
+/** Multiples of a period correlate almost as well as the period, so a longer lag must win clearly. */
+const LONGER_PERIOD_MARGIN = 1.1;
 
 export interface Pitch {
   /** Normalised autocorrelation at the pitch period: about 0.2 for noise, 0.5 or more for a vowel. */
@@ -29,10 +31,10 @@ function findHighestPeak(transform: Float64Array): Pitch {
     const before = transform[2 * lag - 2];
     const after = transform[2 * lag + 2];
     if (peak <= before || peak < after) continue;
-    // Without parabolic interpolation, a period between two lags would lose to its double.
+    // The vertex of the parabola through the three points.
     const offset = (before - after) / (2 * (before - 2 * peak + after));
     const harmonicity = (peak - (offset * (before - after)) / 4) / transform[0];
-    if (harmonicity > pitch.harmonicity) {
+    if (harmonicity > LONGER_PERIOD_MARGIN * pitch.harmonicity) {
       pitch = { harmonicity, pitchHz: LAGS_PER_SEC / (lag + offset) };
     }
   }
