@@ -13,9 +13,9 @@ export function interpolateCurve(curve: Curve, input: number): number {
   const nextIndex = curve.findIndex((point) => point[0] > input);
   if (nextIndex === 0) return curve[0][1];
   if (nextIndex < 0) return curve[curve.length - 1][1];
-  const [startInput, startOutput] = curve[nextIndex - 1];
-  const [endInput, endOutput] = curve[nextIndex];
-  return interpolateValue(startOutput, endOutput, (input - startInput) / (endInput - startInput));
+  const start = curve[nextIndex - 1];
+  const end = curve[nextIndex];
+  return interpolateValue(start[1], end[1], (input - start[0]) / (end[0] - start[0]));
 }
 
 /** Splits a straight segment into equal parts of at most `stepKm` and returns their midpoints. */

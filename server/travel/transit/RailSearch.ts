@@ -5,9 +5,14 @@ import { interpolateValue } from '@server/geo/interpolation';
 import type { ServiceTime } from '@server/travel/japanTime';
 import { SearchFrontier } from '@server/travel/SearchFrontier';
 import type { Alighting, RailJourney, Ride } from './journey';
-import { getOperatingHours, getServiceLevel, UNLIMITED_HOURS } from './serviceLevels';
+import {
+  getOperatingHours,
+  getServiceLevel,
+  UNLIMITED_HOURS,
+  type ServiceLevel,
+} from './serviceLevels';
 import type { Access } from './stationAccess';
-import { FARES, type Fare, type Platform, type RailNetwork, type Service } from './types';
+import type { Fare, Platform, RailNetwork, Service } from './types';
 import { calculateSlackMin, calculateWaitMin, deductSharedSlack } from './waiting';
 
 /** Penalties steer the choice of route and are not part of the travel time. */
@@ -56,6 +61,7 @@ export class RailSearch {
     for (const [platform, access] of destinationAccess) {
       this.addAlighting(platform, {
         cost: access.cost,
+        surchargeCost: access.cost + SURCHARGE_PENALTY_MIN,
         remainingMin: access.minutes,
         slackMin: 0,
         next: { access },
@@ -91,9 +97,12 @@ export class RailSearch {
     const { waitMin, rideMin, earlyArrivalMin, alighting } = ride;
     const remainingMin = waitMin + rideMin + earlyArrivalMin + alighting.remainingMin;
     const slackMin = calculateSlackMin(waitMin) + alighting.slackMin;
+    const penaltyMin = getSurchargePenaltyMin(ride.fare);
     for (const { platform, minutes } of ride.firstHop.from.transfers) {
+      const cost = ride.cost + minutes + TRANSFER_PENALTY_MIN;
       this.addAlighting(platform, {
-        cost: ride.cost + minutes + TRANSFER_PENALTY_MIN,
+        cost,
+        surchargeCost: cost + penaltyMin,
         remainingMin: minutes + remainingMin,
         slackMin,
         next: { transferMin: minutes, ride },
@@ -102,18 +111,26 @@ export class RailSearch {
   }
 
   private addAlighting(platform: Platform, alighting: Alighting): void {
-    for (const fare of FARES) {
-      const cost = calculateAlightingCost(fare, alighting);
-      if (cost >= this.alightingCosts[fare][platform.index]) continue;
-      this.alightingCosts[fare][platform.index] = cost;
-      for (const { service, hopIndex } of platform.arrivals) {
-        if (service.fare === fare) this.addRides(service, hopIndex, alighting);
+    const { ordinary, surcharge } = this.alightingCosts;
+    const isBestOrdinary = lowerCost(ordinary, platform, alighting.cost);
+    const isBestSurcharge = lowerCost(surcharge, platform, alighting.surchargeCost);
+    if (!isBestOrdinary && !isBestSurcharge) return;
+    const { dayType, minute } = this.query.arrival;
+    const level = getServiceLevel(dayType, minute - alighting.remainingMin);
+    for (const { service, hopIndex } of platform.arrivals) {
+      if (service.fare === 'ordinary' ? isBestOrdinary : isBestSurcharge) {
+        this.addRides(service, hopIndex, alighting, level);
       }
     }
   }
 
   /** Adds the ride from each earlier stop of `service` to the end of the hop at `lastHopIndex`. */
-  private addRides(service: Service, lastHopIndex: number, alighting: Alighting): void {
+  private addRides(
+    service: Service,
+    lastHopIndex: number,
+    alighting: Alighting,
+    { peakWeight, frequencyFactor }: ServiceLevel,
+  ): void {
     const { arrival, ignoresOperatingHours, getDelayMin } = this.query;
     const { hops, fare } = service;
     const hours = ignoresOperatingHours
@@ -123,8 +140,8 @@ export class RailSearch {
     const earlyArrivalMin = Math.max(0, dueMinute - hours.lastArrivalMinute);
     if (earlyArrivalMin > MAX_EARLY_ARRIVAL_MIN) return;
     const availableMin = dueMinute - hours.firstDepartureMinute;
-    const { peakWeight, frequencyFactor } = getServiceLevel(arrival.dayType, dueMinute);
-    const alightingCost = calculateAlightingCost(fare, alighting);
+    const alightingCost = fare === 'surcharge' ? alighting.surchargeCost : alighting.cost;
+    const alightingCosts = this.alightingCosts[fare];
     const lastHop = hops[lastHopIndex];
     const isShinkansen = fare === 'surcharge' && lastHop.to.lineName.endsWith('新幹線');
 
@@ -135,7 +152,7 @@ export class RailSearch {
     for (let index = lastHopIndex; index >= 0; index--) {
       const hop = hops[index];
       // Every longer ride passes a platform at which it is cheaper to leave the train.
-      if (this.alightingCosts[fare][hop.to.index] < alightingCost + runMin) return;
+      if (alightingCosts[hop.to.index] < alightingCost + runMin) return;
       if (getDelayMin)
         delayMin = Math.max(delayMin, getDelayMin(hop.to, alighting.remainingMin + runMin));
       runMin += interpolateValue(hop.minutes, hop.peakMinutes, peakWeight);
@@ -174,12 +191,16 @@ export class RailSearch {
   }
 }
 
+/** Consecutive surcharge trains count as one ticket. */
+function getSurchargePenaltyMin(nextFare: Fare): number {
+  return nextFare === 'surcharge' ? 0 : SURCHARGE_PENALTY_MIN;
+}
+
 /** Returns a lower bound of the cost of the `distanceKm` that precede a ride at `nextFare`. */
 function calculateMinCost(distanceKm: number, nextFare: Fare): number {
-  const penaltyMin = nextFare === 'surcharge' ? 0 : SURCHARGE_PENALTY_MIN;
   return Math.min(
     distanceKm * BEST_PACE_MIN_PER_KM.ordinary,
-    distanceKm * BEST_PACE_MIN_PER_KM.surcharge + penaltyMin,
+    distanceKm * BEST_PACE_MIN_PER_KM.surcharge + getSurchargePenaltyMin(nextFare),
   );
 }
 
@@ -200,8 +221,9 @@ function isInMetropolitanRange(platform: Platform, place: Coordinate): boolean {
   );
 }
 
-/** Consecutive surcharge trains count as one ticket. */
-function calculateAlightingCost(fare: Fare, { cost, next }: Alighting): number {
-  const isAlreadyPaid = 'ride' in next && next.ride.fare === 'surcharge';
-  return fare === 'surcharge' && !isAlreadyPaid ? cost + SURCHARGE_PENALTY_MIN : cost;
+/** Stores `cost` and returns true if it is below the known cost of `platform`. */
+function lowerCost(costs: Float64Array, platform: Platform, cost: number): boolean {
+  if (cost >= costs[platform.index]) return false;
+  costs[platform.index] = cost;
+  return true;
 }

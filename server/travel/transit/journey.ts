@@ -5,6 +5,8 @@ import type { Fare, Hop } from './types';
 /** The rest of a journey from the moment of leaving a train. */
 export interface Alighting {
   cost: number;
+  /** The cost after a surcharge train, its penalty included. */
+  surchargeCost: number;
   /** Minutes from this moment to the arrival time. */
   remainingMin: number;
   /** The slack in the waits of the later rides. */

@@ -35,8 +35,7 @@ export interface Hop {
 }
 
 /** `surcharge` needs a limited express ticket. */
-export const FARES = ['ordinary', 'surcharge'] as const;
-export type Fare = (typeof FARES)[number];
+export type Fare = 'ordinary' | 'surcharge';
 
 /** A stopping pattern that a passenger can ride without changing trains. */
 export interface Service {
