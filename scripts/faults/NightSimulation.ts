@@ -79,7 +79,11 @@ export class NightSimulation {
     const { scenario, system, user, queue } = this;
     const app = await system.openApp();
     const ambientSoundId = scenario.playsAmbientSound ? 'rain' : null;
-    app.settingsController.updateSettings({ ambientSoundId, keepClips: true });
+    app.settingsController.updateSettings({
+      isOnboardingComplete: true,
+      ambientSoundId,
+      keepClips: true,
+    });
     const expectedRings = addAlarms(app, scenario);
     const targetsAt = expectedRings.flatMap(({ getTargetAt }) =>
       [scenario.timeZone, scenario.otherTimeZone].map(getTargetAt),

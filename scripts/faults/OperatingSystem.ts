@@ -50,6 +50,11 @@ export class OperatingSystem {
     return this.app && this.hasBeenInForeground ? this.app.store.getState().session : null;
   }
 
+  receivesTicks(): boolean {
+    const { session, isInterrupted } = this.devices.backgroundAudio;
+    return this.devices.clock.areTimersRunning || (session !== null && !isInterrupted);
+  }
+
   canPlaySound(): boolean {
     const canRun = this.isForeground() || (this.getRunningSession() !== null && !this.isSuspended);
     return canRun && !this.devices.alarmPlayer.failsToStart;
@@ -116,15 +121,11 @@ export class OperatingSystem {
     this.applyConditions();
     clock.setNow(clock.getNow() + stepMs - 1);
     if (!isMicrophoneStalled) backgroundAudio.emitInput(isMicrophoneZero ? ZERO_INPUT : input);
-    const receivesTick = clock.areTimersRunning || this.isAudioRunning();
+    const receivesTick = this.receivesTicks();
     clock.setNow(clock.getNow() + 1);
     await flushPromises();
+    if (receivesTick) this.observedTimeZone = clock.timeZone;
     if (receivesTick && clock.getNow() % MINUTE_MS === 0) this.recordAppRun();
-  }
-
-  private isAudioRunning(): boolean {
-    const { session, isInterrupted } = this.devices.backgroundAudio;
-    return session !== null && !isInterrupted;
   }
 
   private async runProcess(): Promise<AppRuntime> {

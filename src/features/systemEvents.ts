@@ -83,6 +83,7 @@ export function connectSystemEvents(
 
   handleLifecycleChange(lifecycle.getState());
   lifecycle.subscribeToState(handleLifecycleChange);
+  ticker.subscribeToSeconds(() => store.updateState({ timeZone: clock.getTimeZone() }));
   ticker.subscribeToMinutes(handleMinuteTick);
   notifier.subscribeToTaps(handleNotificationTap);
   network.subscribeToConnectivity((isOnline) => store.updateState({ isOnline }));

@@ -2,6 +2,7 @@ import {
   createSleepingRuntime,
   isAlarmPlaying,
   listDeliveredTimes,
+  listPendingTimes,
   setLifecycleState,
 } from '@tests/support/nightFixtures';
 import { createTestRuntime, formatTime } from '@tests/support/testRuntime';
@@ -24,6 +25,16 @@ it('opens the schedule for a tap on a departure notification', async () => {
   notifier.tapNotification('departure/leave/plan-1/0');
 
   expect(store.getState().routeRequests).toEqual([{ kind: 'schedule' }]);
+});
+
+it('moves the backup within a second of a change of time zone', async () => {
+  const app = await createTestRuntime();
+  await app.addAlarm();
+
+  app.clock.timeZone = 'Asia/Bangkok';
+  await app.advanceTo('2027-01-12T20:00:01');
+
+  expect(listPendingTimes(app)[0]).toBe('2027-01-13T09:00');
 });
 
 it('follows the connectivity', async () => {

@@ -43,7 +43,7 @@ export function createRingsByTarget(
       if (isSettled || user.dismissedAlarmIds.has(alarmId)) return;
 
       if (now < targetAt) {
-        if (!hasSignal && now >= getTargetAt(clock.timeZone))
+        if (!hasSignal && !system.receivesTicks() && now >= getTargetAt(clock.timeZone))
           reportFailure(`${alarmId} is late`, 'timeZoneChangedWhileNotRunning');
         return;
       }

@@ -26,6 +26,22 @@ it('covers every kind of fault in the quick run', () => {
   expect(new Set(kinds)).toEqual(new Set(FAULT_KINDS));
 });
 
+it('moves the alarm in a night with snow', async () => {
+  const scenario = { ...PLAIN_SCENARIO, sleepSec: 3600, snowOffsetSec: -3600 };
+
+  const { situations } = await new NightSimulation(scenario).runNight();
+
+  expect(situations).toEqual(new Set(['movedAlarm']));
+});
+
+it('counts a kill without the notification permission as an exemption', async () => {
+  const faults = [KILL, { ...KILL, kind: 'notificationsRevoked' }];
+
+  const { exemptions } = await new NightSimulation({ ...PLAIN_SCENARIO, faults }).runNight();
+
+  expect(exemptions).toEqual(new Set(['noNotificationsAndNoPlayback']));
+});
+
 it.each(SEEDS)('keeps every invariant in the night of seed %i', async (seed) => {
   const { violation } = await new NightSimulation(generateScenario(seed)).runNight();
 
