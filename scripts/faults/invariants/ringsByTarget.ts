@@ -33,8 +33,9 @@ export function createRingsByTarget(
   return {
     checkStep(signals) {
       const now = clock.getNow();
-      const targetAt = getTargetAt(system.observedTimeZone);
-      const isPremature = now < Math.min(initialTargetAt, getTargetAt(clock.timeZone)) - maxLeadMs;
+      const localTargetAt = getTargetAt(clock.timeZone);
+      const targetAt = Math.max(localTargetAt, getTargetAt(system.observedTimeZone));
+      const isPremature = now < Math.min(initialTargetAt, localTargetAt) - maxLeadMs;
       const ownSignals = signals.filter(({ alarmIds }) => alarmIds.includes(alarmId));
       if (isPremature && !hasSignal && ownSignals.length > 0)
         reportFailure(`${ownSignals[0].source} sounded before the window of ${alarmId}`, null);
@@ -43,7 +44,7 @@ export function createRingsByTarget(
       if (isSettled || user.dismissedAlarmIds.has(alarmId)) return;
 
       if (now < targetAt) {
-        if (!hasSignal && !system.receivesTicks() && now >= getTargetAt(clock.timeZone))
+        if (!hasSignal && !system.receivesTicks() && now >= localTargetAt)
           reportFailure(`${alarmId} is late`, 'timeZoneChangedWhileNotRunning');
         return;
       }
