@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { SoundArtwork } from '~/components/artwork/SoundArtwork';
@@ -36,6 +36,8 @@ export function SoundTile({
   onTogglePreview,
 }: SoundTileProps): ReactNode {
   const styles = useStyles();
+  // The twelve scenes follow in a second render, so that the tab opens at once.
+  const showsArtwork = useDeferredValue(true, false);
   const name = SOUND_NAMES[soundId];
   const unlockedStatus = isSelected ? STATUS_LABELS.selected : STATUS_LABELS.available;
   const status = isLocked ? STATUS_LABELS.locked : unlockedStatus;
@@ -43,9 +45,7 @@ export function SoundTile({
   return (
     <View style={[styles.tile, isSelected && styles.selected]}>
       <Touchable aria-label={joinSpoken(name, status.label)} onPress={onSelect}>
-        <View style={styles.artwork}>
-          <SoundArtwork soundId={soundId} />
-        </View>
+        <View style={styles.artwork}>{showsArtwork && <SoundArtwork soundId={soundId} />}</View>
         <Column gap="xxs" style={styles.caption}>
           <AppText variant="label">{name}</AppText>
           <IconLabel variant="caption" {...status} />
