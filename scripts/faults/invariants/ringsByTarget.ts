@@ -18,6 +18,11 @@ export function findRingExemption(system: OperatingSystem, targetAt: number): Ex
   return isFarPastTarget && !system.isForeground() ? 'clockSetFarPastTarget' : null;
 }
 
+function getAutomaticMoveMs({ app }: OperatingSystem, alarmId: string): number {
+  const alarm = app?.store.getState().alarms.find(({ id }) => id === alarmId);
+  return (alarm?.adjustment?.automaticMin ?? 0) * MINUTE_MS;
+}
+
 /** By the target there is a ring or a backup notification, and within a minute an audible one. */
 export function createRingsByTarget(
   { system, queue, user, reportFailure }: InvariantContext,
@@ -48,7 +53,7 @@ export function createRingsByTarget(
           reportFailure(`${alarmId} is late`, 'timeZoneChangedWhileNotRunning');
         return;
       }
-      exemption ??= findRingExemption(system, targetAt);
+      exemption ??= findRingExemption(system, targetAt - getAutomaticMoveMs(system, alarmId));
       audibleDeadlineMs = Math.min(audibleDeadlineMs, queue.elapsedMs + AUDIBLE_TIMEOUT_MS);
       isSettled = !hasSignal || queue.elapsedMs >= audibleDeadlineMs;
       if (!isSettled) return;
