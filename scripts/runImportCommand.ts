@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { databaseSettingsSchema, readSettings } from '@server/config';
 import { openDatabase, type Database } from '@server/database/openDatabase';
 import { getErrorMessage } from '@server/getErrorMessage';
+import { reportFailure, resolveArgumentPath } from './commandLine';
 
 /** Stores the content of one file and returns a one-line summary; throws on invalid content. */
 export type FileImporter = (database: Database, bytes: Buffer) => string;
@@ -25,16 +25,10 @@ export function runImportCommand(importFile: FileImporter): void {
 
 function importInTransaction(database: Database, filePath: string, importFile: FileImporter): void {
   try {
-    // npm runs scripts in the package root and puts the caller's directory in INIT_CWD.
-    const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', filePath));
+    const bytes = readFileSync(resolveArgumentPath(filePath));
     const summary = database.transaction(() => importFile(database, bytes)).immediate();
     console.log(`${filePath}: ${summary}`);
   } catch (error) {
     reportFailure(`${filePath}: not imported: ${getErrorMessage(error)}`);
   }
-}
-
-function reportFailure(message: string): void {
-  console.error(message);
-  process.exitCode = 1;
 }

@@ -4,6 +4,7 @@ import { SyntaxValidator } from 'fast-xml-validator';
 import { z } from 'zod';
 import { dateTimeSchema } from '@contracts/common';
 import { getErrorMessage } from '@server/getErrorMessage';
+import { decodeText } from '@server/text/decodeText';
 
 /** The parser returns an array only for an element that occurs more than once. */
 function createListSchema<Element>(elementSchema: z.ZodType<Element>): z.ZodType<Element[]> {
@@ -63,9 +64,7 @@ const reportSchema = z.object({
 export type XmlReport = z.infer<typeof reportSchema>;
 
 export function parseReport(bytes: Uint8Array): XmlReport {
-  // `stream` ignores an incomplete last character, so that the syntax check reports the truncation.
-  const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
-  const xml = text.normalize().trim();
+  const xml = decodeText(bytes).normalize().trim();
   validateSyntax(xml);
   const parser = new XMLParser({
     ignoreAttributes: false,

@@ -1,8 +1,7 @@
-import { parse } from 'csv-parse/sync';
-import { convert } from 'encoding-japanese';
 import { z } from 'zod';
 import type { Database } from '@server/database/openDatabase';
 import { KANJI_NUMBER, toSearchKey, toTownKey } from '@server/places/text/searchKey';
+import { parseSpreadsheetCsv } from '@server/text/parseSpreadsheetCsv';
 import { createTownStore, type ImportedTown } from './townStore';
 
 /** Sakai writes 丁 for 丁目. */
@@ -18,50 +17,15 @@ const townRecordSchema = z.object({
 });
 type TownRecord = z.infer<typeof townRecordSchema>;
 
-const REQUIRED_COLUMN_NAMES = Object.keys(townRecordSchema.shape);
-
 /**
  * Imports one CSV file of 大字・町丁目レベル位置参照情報 and returns its row count.
  * It replaces the stored towns of the municipalities in the file.
  */
 export function importTowns(database: Database, bytes: Buffer): number {
-  // The published files are CP932; a spreadsheet can save them as UTF-8 or UTF-16.
-  const text = convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
-  const towns = parse<ImportedTown, Record<string, string>>(text, {
-    bom: true,
-    delimiter: [',', ';', '\t'],
-    recordDelimiter: ['\r\n', '\n', '\r'],
-    columns: validateHeader,
-    skipEmptyLines: true,
-    skipRecordsWithEmptyValues: true,
-    trim: true,
-    onRecord: (record, { lines }) => toImportedTown(validateRecord(record, lines)),
-  });
+  const towns = parseSpreadsheetCsv(bytes, townRecordSchema).map(({ row }) => toImportedTown(row));
   if (towns.length === 0) throw new Error('The file has no town rows');
   createTownStore(database).replaceTowns(towns);
   return towns.length;
-}
-
-function validateHeader(cells: string[]): string[] {
-  const columnNames = cells.map(normalizeCell);
-  const missingNames = REQUIRED_COLUMN_NAMES.filter((name) => !columnNames.includes(name));
-  if (missingNames.length === 0) return columnNames;
-  throw new Error(`The header in the first line lacks the columns ${missingNames.join(', ')}`);
-}
-
-function normalizeCell(cell: string): string {
-  return cell.normalize('NFKC').trim();
-}
-
-function validateRecord(record: Record<string, string>, lineNumber: number): TownRecord {
-  const cells = REQUIRED_COLUMN_NAMES.map((name) => [name, normalizeCell(record[name])]);
-  const result = townRecordSchema.safeParse(Object.fromEntries(cells));
-  if (result.success) return result.data;
-  const [{ path, message }] = result.error.issues;
-  const columnName = String(path[0]);
-  throw new Error(
-    `Line ${lineNumber}: ${columnName} must be ${message}, received "${record[columnName]}"`,
-  );
 }
 
 function toImportedTown(record: TownRecord): ImportedTown {

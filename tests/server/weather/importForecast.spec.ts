@@ -1,3 +1,4 @@
+import { encode } from 'iconv-lite';
 import { buildBulletinXml, type BulletinOptions } from '@dev/server/bulletinBuilder';
 import { openDatabase, type Database } from '@server/database/openDatabase';
 import { readForecast } from '@server/weather/forecastStore';
@@ -93,10 +94,10 @@ describe('a file that was saved again', () => {
     expect(readPeriod('06:00').weatherCode).toBe('snow');
   });
 
-  it('is rejected with the expected encoding when it is UTF-16', () => {
-    const bytes = Buffer.from(`\uFEFF${xml}`, 'utf16le');
+  it.each(['utf-16', 'cp932'])('is read in %s', (encoding) => {
+    importForecast(database, encode(xml, encoding), NOW);
 
-    expect(() => importForecast(database, bytes, NOW)).toThrow('not valid for encoding utf-8');
+    expect(readPeriod('06:00').weatherCode).toBe('snow');
   });
 });
 

@@ -69,15 +69,15 @@ it.each([
   ['13101,本町,35.6,', 'Line 2: 経度 must be a longitude from 122 to 154, received ""'],
   ['131016,本町,35.6,139.7', 'Line 2: 市区町村コード must be a five-digit code, received "131016"'],
   ['13101,??,35.6,139.7', 'Line 2: 大字町丁目名 must be a town name, received "??"'],
-  ['13101,本町,35', 'columns length is 4, got 3 on line 2'],
+  ['13101,本町,35', 'Line 2: Expected 4 cells, received 3'],
 ])('rejects the row %s with its line and cause', (row, expectedMessage) => {
   expect(() => importTowns(database, buildTownCsv(row))).toThrow(expectedMessage);
 });
 
 it.each([
-  ['an empty file', '', 'The file has no town rows'],
+  ['an empty file', '', 'Expected a CSV header'],
   ['a header without rows', TOWN_CSV_HEADER, 'The file has no town rows'],
-  ['missing columns', '市区町村コード,大字町丁目名\n13101,本町', 'lacks the columns 緯度, 経度'],
+  ['missing columns', '市区町村コード,大字町丁目名\n13101,本町', '大字町丁目名, 緯度, 経度'],
 ])('rejects %s', (_description, text, expectedMessage) => {
   expect(() => importTowns(database, Buffer.from(text))).toThrow(expectedMessage);
 });
