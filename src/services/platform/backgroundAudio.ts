@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import type { BackgroundAudio, BackgroundAudioOptions } from '~/services/audio';
+import { createTaskQueue } from '~/services/taskQueue';
 import { setPlaybackMode } from './audio/audioMode';
 import { startKeepAliveLoop } from './audio/keepAliveLoop';
 import type { KeepAliveLoop } from './audio/keepAliveLoop';
@@ -12,13 +13,7 @@ const LEVEL_OFFSET_DB = 90;
 export function createBackgroundAudio(logError: LogError): BackgroundAudio {
   let keepAliveLoop: KeepAliveLoop | null = null;
   let microphone: Microphone | null = null;
-  let lastOperation = Promise.resolve();
-
-  /** Runs `operation` after the previous one has settled. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueOperation = createTaskQueue();
 
   async function releaseMicrophone(): Promise<void> {
     microphone?.stopCapture();
