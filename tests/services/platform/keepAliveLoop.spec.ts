@@ -44,3 +44,13 @@ it('plays the loop when Android refuses the playback service', async () => {
 
   expect(players[0].playing).toBe(true);
 });
+
+it('loads the silence again after a media Stop command on Android', async () => {
+  await startCaptureSession('android');
+  await emitHeartbeat();
+
+  players[0].currentStatus = { playbackState: 'idle' };
+  players[0].emitEvent({ playing: false });
+
+  expect(nativeCalls).toEqual(['player.replace', 'player.play']);
+});

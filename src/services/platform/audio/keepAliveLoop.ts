@@ -34,6 +34,8 @@ export function startKeepAliveLoop(onHeartbeat: () => void, logError: LogError):
   /** iOS refuses to activate the audio session during a phone call. */
   function resumeLoop(): void {
     try {
+      // An error or a media Stop command leaves Android's player idle, where `play` has no effect.
+      if (player.currentStatus.playbackState === 'idle') player.replace(SILENCE_ASSET);
       player.play();
     } catch (error) {
       logError('Failed to play the keep-alive loop', error);

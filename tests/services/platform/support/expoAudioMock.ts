@@ -58,6 +58,7 @@ class AudioPlayer extends SharedObject {
   loop = false;
   volume = 1;
   currentTime = 0;
+  currentStatus = { playbackState: 'ready' };
 
   constructor(
     readonly source: unknown,
@@ -73,6 +74,9 @@ class AudioPlayer extends SharedObject {
   pause() {
     this.callNative('pause');
     this.playing = false;
+  }
+  replace() {
+    this.callNative('replace');
   }
   remove() {
     this.callNative('remove');
