@@ -38,7 +38,7 @@ export function createBackgroundAudio(logError: LogError): BackgroundAudio {
   }
 
   function checkMicrophone(): void {
-    microphone?.pollLevel();
+    microphone?.handleHeartbeat();
     if (!microphone?.shouldSwitchToMetering()) return;
     enqueueOperation(applyMeteringFallback).catch((error: unknown) =>
       logError('Failed to switch to recorder metering', error),

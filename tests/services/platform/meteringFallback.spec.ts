@@ -1,4 +1,3 @@
-import { AppState } from 'react-native';
 import {
   advanceClock,
   createAudio,
@@ -18,6 +17,8 @@ import { files } from './support/expoFileSystemMock';
 jest.mock('expo-audio', () => jest.requireActual('./support/expoAudioMock'));
 jest.mock('expo-file-system', () => jest.requireActual('./support/expoFileSystemMock'));
 
+const METER_READING = { levelDbfs: expect.any(Number), durationSec: 1 };
+
 async function reachStartupTimeout() {
   advanceClock(3000);
   await emitHeartbeat();
@@ -33,27 +34,34 @@ function setRecorderStatus(status: { metering: number; durationMillis: number })
   Object.assign(recorders[recorders.length - 1].status, status);
 }
 
+async function emitRecorderLevel() {
+  setRecorderStatus({ metering: -40, durationMillis: 1000 });
+  await emitHeartbeat();
+}
+
 describe('on iOS', () => {
-  it('replaces a stream without buffers by a recorder', async () => {
+  it('neither stops nor starts a recording, because the phone may be locked', async () => {
     await startMeteringSession('ios');
 
-    expect(nativeCalls).toEqual([
-      'stream.stop',
-      'stream.release',
-      'recorder.prepare',
-      'recorder.record',
-      'player.pause',
-      'player.play',
-    ]);
+    expect(nativeCalls).toEqual(['player.pause', 'player.play']);
   });
 
-  it('leaves the audio session unchanged in the background', async () => {
-    await startCaptureSession('ios');
-    AppState.currentState = 'background';
+  it('ignores late buffers of the replaced stream', async () => {
+    const { options } = await startMeteringSession('ios');
 
-    await reachStartupTimeout();
+    emitBuffer([9]);
 
-    expect(nativeCalls).toEqual([]);
+    expect(options.onInput).not.toHaveBeenCalled();
+  });
+
+  it('keeps the recorder after a late signal of the replaced stream', async () => {
+    const { options } = await startMeteringSession('ios');
+    emitBuffer([9]);
+    await emitHeartbeat();
+
+    await emitRecorderLevel();
+
+    expect(options.onInput).toHaveBeenLastCalledWith(METER_READING);
   });
 
   it('reports the average level between heartbeats', async () => {
@@ -67,11 +75,8 @@ describe('on iOS', () => {
 });
 
 describe('on Android', () => {
-  it('resumes the paused recorder, also in the background', async () => {
-    await startCaptureSession('android');
-    AppState.currentState = 'background';
-
-    await reachStartupTimeout();
+  it('stops the stream before it resumes the paused recorder', async () => {
+    await startMeteringSession('android');
 
     expect(nativeCalls.slice(0, 3)).toEqual(['stream.stop', 'stream.release', 'recorder.record']);
   });
@@ -83,6 +88,25 @@ describe('on Android', () => {
     await emitHeartbeat();
 
     expect(options.onInput.mock.calls).toEqual([[{ levelDbfs: -50, durationSec: 1 }]]);
+  });
+
+  it('starts once when two heartbeats pass the timeout', async () => {
+    await startCaptureSession('android');
+    advanceClock(3000);
+
+    await Promise.all([emitHeartbeat(), emitHeartbeat()]);
+
+    expect(nativeCalls.filter((call) => call === 'recorder.record')).toHaveLength(1);
+  });
+
+  it('keeps the loop playing when the recorder fails too', async () => {
+    await startCaptureSession('android');
+    failingCalls.add('recorder.record');
+
+    await reachStartupTimeout();
+
+    expect(nativeCalls).toContain('mode.playback');
+    expect(players[0].playing).toBe(true);
   });
 
   it('keeps the stream when no recorder is available', async () => {
@@ -102,49 +126,42 @@ describe.each(['ios', 'android'] as const)('fallback on %s', (os) => {
     const { audio, options } = await createAudio(os);
     failingCalls.add('stream.start');
     await audio.startSession(options);
-    setRecorderStatus({ metering: -40, durationMillis: 1000 });
 
-    await emitHeartbeat();
+    await emitRecorderLevel();
 
     expect(options.onInput).toHaveBeenCalledTimes(1);
   });
 
   it('starts when buffers stop during the warm-up', async () => {
-    await startCaptureSession(os);
+    const { options } = await startCaptureSession(os);
     emitBuffer([9]);
 
     await reachStartupTimeout();
+    await emitRecorderLevel();
 
-    expect(nativeCalls).toContain('recorder.record');
+    expect(options.onInput).toHaveBeenLastCalledWith(METER_READING);
   });
 
   it('starts when every sample is zero', async () => {
-    await startCaptureSession(os);
+    const { options } = await startCaptureSession(os);
     advanceClock(2000);
     emitBuffer([0, 0]);
 
     await reachStartupTimeout();
+    await emitRecorderLevel();
 
-    expect(nativeCalls).toContain('recorder.record');
+    expect(options.onInput).toHaveBeenLastCalledWith(METER_READING);
   });
 
   it('never replaces a stream that has delivered a signal', async () => {
-    await startCaptureSession(os);
+    const { options } = await startCaptureSession(os);
     advanceClock(2000);
     emitBuffer([0, 9]);
 
     await reachStartupTimeout();
+    await emitRecorderLevel();
 
-    expect(nativeCalls).toEqual([]);
-  });
-
-  it('starts once when two heartbeats pass the timeout', async () => {
-    await startCaptureSession(os);
-    advanceClock(3000);
-
-    await Promise.all([emitHeartbeat(), emitHeartbeat()]);
-
-    expect(nativeCalls.filter((call) => call === 'recorder.record')).toHaveLength(1);
+    expect(options.onInput).not.toHaveBeenCalledWith(METER_READING);
   });
 
   it.each([
@@ -163,16 +180,6 @@ describe.each(['ios', 'android'] as const)('fallback on %s', (os) => {
     await startMeteringSession(os);
 
     expect([...files.keys()]).toEqual([]);
-  });
-
-  it('keeps the loop playing when the recorder fails too', async () => {
-    await startCaptureSession(os);
-    failingCalls.add('recorder.record');
-
-    await reachStartupTimeout();
-
-    expect(nativeCalls).toContain('mode.playback');
-    expect(players[0].playing).toBe(true);
   });
 
   it('tries the stream again when capture restarts', async () => {

@@ -1,4 +1,10 @@
-import { createAudio, emitBuffer, startCaptureSession } from './support/audioSession';
+import {
+  advanceClock,
+  createAudio,
+  emitBuffer,
+  emitHeartbeat,
+  startCaptureSession,
+} from './support/audioSession';
 import { failingCalls, nativeCalls, recorders, streams } from './support/expoAudioMock';
 
 jest.mock('expo-audio', () => jest.requireActual('./support/expoAudioMock'));
@@ -15,9 +21,19 @@ describe('on iOS', () => {
       'stream.start',
       'mode.capture',
       'recorder.prepare',
-      'recorder.release',
+      'recorder.record',
       'player.play',
     ]);
+  });
+
+  it('releases the recorder once the stream has a signal', async () => {
+    await startCaptureSession('ios');
+    advanceClock(2000);
+    emitBuffer([9]);
+
+    await emitHeartbeat();
+
+    expect(nativeCalls).toEqual(['recorder.release']);
   });
 
   it('requests mono 16-bit PCM at 48 kHz', async () => {
@@ -34,11 +50,12 @@ describe('on iOS', () => {
     expect(nativeCalls).toEqual([
       'stream.stop',
       'stream.release',
+      'recorder.release',
       'mode.capture',
       'stream.start',
       'mode.capture',
       'recorder.prepare',
-      'recorder.release',
+      'recorder.record',
       'player.pause',
       'player.play',
     ]);
@@ -52,6 +69,7 @@ describe('on iOS', () => {
     expect(nativeCalls).toEqual([
       'stream.stop',
       'stream.release',
+      'recorder.release',
       'mode.playback',
       'player.pause',
       'player.play',

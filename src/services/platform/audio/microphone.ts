@@ -1,13 +1,13 @@
 import type { AudioRecorder } from 'expo-audio';
-import { AppState, Platform } from 'react-native';
-import type { MicrophoneInput } from '~/domain/audio/types';
+import { Platform } from 'react-native';
+import type { MicrophoneInput, PcmBuffer } from '~/domain/audio/types';
 import type { LogError } from '~/services/platform/types';
 import { setCaptureMode } from './audioMode';
 import { startLevelMeter } from './levelMeter';
 import type { LevelMeter } from './levelMeter';
 import { startPcmStream } from './pcmStream';
 import type { PcmStream } from './pcmStream';
-import { releaseRecorder, resetIosSessionMode, startRecorder } from './recorder';
+import { releaseRecorder, startRecorder } from './recorder';
 
 /** The caller runs one asynchronous method at a time and calls `stopCapture` if one rejects. */
 export interface Microphone {
@@ -15,8 +15,8 @@ export interface Microphone {
   /** True when the PCM stream delivers nothing and recorder metering can start now. */
   shouldSwitchToMetering(): boolean;
   switchToMetering(): Promise<void>;
-  /** Does nothing while the PCM stream is the source. */
-  pollLevel(): void;
+  /** Polls the level meter, or releases the iOS recorder once the PCM stream has a signal. */
+  handleHeartbeat(): void;
   stopCapture(): void;
 }
 
@@ -33,12 +33,16 @@ export function createMicrophone(
     stream = null;
   }
 
+  function stopRecorder(): void {
+    if (recorder) releaseRecorder(recorder);
+    recorder = null;
+  }
+
   function stopCapture(): void {
     meter?.stopMeter();
     meter = null;
     stopStream();
-    if (recorder) releaseRecorder(recorder);
-    recorder = null;
+    stopRecorder();
   }
 
   /** Only a recorder starts Android's microphone service, and a paused one retains it. */
@@ -56,38 +60,48 @@ export function createMicrophone(
   }
 
   async function switchToMetering(): Promise<void> {
-    stopStream();
-    if (recorder) recorder.record();
-    else recorder = await startRecorder();
+    // Stopping the stream would deactivate the iOS session, and with it the running recorder.
+    if (Platform.OS === 'android') {
+      stopStream();
+      recorder?.record();
+    }
+    recorder ??= await startRecorder();
     meter = startLevelMeter(recorder, onInput);
+  }
+
+  function forwardBuffer(buffer: PcmBuffer): void {
+    if (!meter) onInput(buffer);
   }
 
   async function startCapture(): Promise<void> {
     await setCaptureMode();
     if (Platform.OS === 'android') await startMicrophoneService();
     try {
-      stream = await startPcmStream(onInput);
+      stream = await startPcmStream(forwardBuffer);
     } catch (error) {
       logError('Failed to start the PCM stream; switching to recorder metering', error);
       return switchToMetering();
     }
     if (Platform.OS === 'ios') {
-      // Starting a stream sets the `record` category, which silences playback.
+      // A stream sets the `record` category, which silences playback, and the quiet `measurement`
+      // mode, which only a recorder resets. These changes can stop the stream, and a locked iPhone
+      // cannot start a recording, so the recorder runs until the stream has a signal.
       await setCaptureMode();
-      await resetIosSessionMode();
+      recorder = await startRecorder();
     }
   }
 
-  /** iOS cannot start a recording in the background. */
-  function canStartMetering(): boolean {
-    return Platform.OS === 'ios' ? AppState.currentState === 'active' : recorder !== null;
+  function handleHeartbeat(): void {
+    if (meter) meter.pollLevel();
+    else if (Platform.OS === 'ios' && stream?.hasSignal()) stopRecorder();
   }
 
   return {
     startCapture,
-    shouldSwitchToMetering: () => stream?.hasStartupTimedOut() === true && canStartMetering(),
+    shouldSwitchToMetering: () =>
+      !meter && recorder !== null && stream?.hasStartupTimedOut() === true,
     switchToMetering,
-    pollLevel: () => meter?.pollLevel(),
+    handleHeartbeat,
     stopCapture,
   };
 }

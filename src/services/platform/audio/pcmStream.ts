@@ -7,7 +7,9 @@ const WARM_UP_MS = 1500;
 const STARTUP_TIMEOUT_MS = 3000;
 
 export interface PcmStream {
-  /** True when no sample other than zero followed the warm-up within the start-up timeout. */
+  /** True once a sample other than zero has followed the warm-up. */
+  hasSignal(): boolean;
+  /** True when the start-up timeout has passed without a signal. */
   hasStartupTimedOut(): boolean;
   /** On iOS this also deactivates the audio session. */
   stopStream(): void;
@@ -40,6 +42,7 @@ export async function startPcmStream(onBuffer: (buffer: PcmBuffer) => void): Pro
   });
 
   return {
+    hasSignal: () => hasSignal,
     hasStartupTimedOut: () => !hasSignal && Date.now() - startedAt >= STARTUP_TIMEOUT_MS,
     stopStream() {
       subscription.remove();

@@ -49,17 +49,3 @@ export async function startRecorder(): Promise<AudioRecorder> {
     throw error;
   }
 }
-
-/**
- * A stream puts the iOS session in `measurement` mode, which makes playback quiet. Preparing a
- * recorder is the only call that restores the default mode while capture is allowed.
- */
-export async function resetIosSessionMode(): Promise<void> {
-  const recorder = createRecorder();
-  try {
-    await recorder.prepareToRecordAsync();
-  } finally {
-    // A prepared recorder would start recording after the next interruption.
-    releaseRecorder(recorder);
-  }
-}

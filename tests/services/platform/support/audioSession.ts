@@ -1,15 +1,13 @@
-import { AppState } from 'react-native';
 import { createBackgroundAudio } from '~/services/platform/backgroundAudio';
 import { clearNativeCalls, players, resetAudioMock, streams } from './expoAudioMock';
 import { setPlatform } from './platform';
 
-/** Creates the adapter in the foreground, with fake timers and an empty call log. */
+/** Creates the adapter with fake timers and an empty call log. */
 export async function createAudio(os: 'ios' | 'android') {
   jest.useFakeTimers();
   jest.clearAllTimers();
   resetAudioMock();
   setPlatform(os);
-  AppState.currentState = 'active';
   const logError = jest.fn();
   const audio = createBackgroundAudio(logError);
   await jest.advanceTimersByTimeAsync(0);
