@@ -3,7 +3,7 @@ import { createClock } from '~/services/platform/clock';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
-function setTimeZone(timeZone: string) {
+function setTimeZone(timeZone: string | null) {
   jest.mocked(getCalendars).mockReturnValue([{ timeZone }]);
 }
 
@@ -22,6 +22,15 @@ it.each([1000, -3_600_000])(
     jest.setSystemTime(Date.now() + offsetMs);
 
     expect(clock.getTimeZone()).toBe('Asia/Bangkok');
+  },
+);
+
+it.each(['Unknown/Zone', null])(
+  "uses the engine's time zone when the system reports %s",
+  (timeZone) => {
+    setTimeZone(timeZone);
+
+    expect(createClock().getTimeZone()).toBe(Intl.DateTimeFormat().resolvedOptions().timeZone);
   },
 );
 
