@@ -7,10 +7,10 @@ import { forecastSchema } from './weather';
 
 export const MAX_BUTLER_EVENT_COUNT = 200;
 export const MAX_BUTLER_TITLE_LENGTH = 200;
-export const MAX_BUTLER_NIGHT_COUNT = 31;
-export const MIN_BUTLER_SLEEP_GOAL_MIN = 3 * 60;
-export const MAX_BUTLER_SLEEP_GOAL_MIN = 14 * 60;
-export const MAX_BUTLER_PREPARATION_MIN = 4 * 60;
+const MAX_BUTLER_NIGHT_COUNT = 31;
+const MIN_BUTLER_SLEEP_GOAL_MIN = 3 * 60;
+const MAX_BUTLER_SLEEP_GOAL_MIN = 14 * 60;
+const MAX_BUTLER_PREPARATION_MIN = 4 * 60;
 
 const MAX_TRAVEL_HOURS = 1000;
 const MAX_TIME_ZONE_LENGTH = 64;
@@ -28,7 +28,7 @@ const timeZoneSchema = z
     }
   });
 
-export const butlerEventSchema = z
+const butlerEventSchema = z
   .object({
     title: z.string().max(MAX_BUTLER_TITLE_LENGTH),
     startAt: dateTimeSchema,
@@ -44,7 +44,7 @@ export const butlerEventSchema = z
   );
 export type ButlerEvent = z.infer<typeof butlerEventSchema>;
 
-export const butlerNightSchema = z.object({
+const butlerNightSchema = z.object({
   /** The date on which the night ended. Entries that share a date are summed. */
   date: z.iso.date(),
   durationMin: z.int().min(0).max(minutesInDay),
@@ -71,7 +71,7 @@ export const butlerRequestSchema = z.object({
 });
 export type ButlerRequest = z.infer<typeof butlerRequestSchema>;
 
-export const butlerTaskSchema = z.object({
+const butlerTaskSchema = z.object({
   id: z.string(),
   forDate: z.iso.date(),
   period: z.enum(['tonight', 'morning']),

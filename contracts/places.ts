@@ -9,7 +9,6 @@ export const placeSchema = coordinateSchema.extend({
   precision: z.enum(['station', 'facility', 'town', 'municipality', 'prefecture']),
 });
 export type Place = z.infer<typeof placeSchema>;
-export type PlacePrecision = Place['precision'];
 
 /** `lat` and `lon` give the origin, which ranks places that share a name. */
 export const placesQuerySchema = coordinateQuerySchema

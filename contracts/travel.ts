@@ -12,7 +12,7 @@ export const travelRequestSchema = z.object({
 });
 export type TravelRequest = z.infer<typeof travelRequestSchema>;
 
-export const travelLegSchema = z.object({
+const travelLegSchema = z.object({
   kind: z.enum(['walk', 'wait', 'ride', 'transfer', 'drive']),
   /** Japanese text that the app shows unchanged. */
   label: z.string(),

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { PROJECT_DIRECTORY } from './projectDirectory';
 import { runExpo } from './runExpo';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 const PLATFORMS = ['ios', 'android'];
 const EXCLUDED_DIRECTORIES = ['dev', 'scripts', 'server', 'tests'];

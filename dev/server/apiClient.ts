@@ -1,14 +1,14 @@
 import { verifyResponseSchema } from '@contracts/auth';
 import type { SmtpSink } from './smtpSink';
 
-export interface RequestOptions {
+interface RequestOptions {
   /** Sent as JSON. */
   body?: unknown;
   token?: string;
   headers?: Record<string, string>;
 }
 
-export interface ApiResponse {
+interface ApiResponse {
   status: number;
   headers: Headers;
   /** Parsed JSON, or null for an empty body. */

@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { WeatherCode } from '@contracts/weather';
 import type { Database } from '@server/database/openDatabase';
+import { getJapanMidnight } from '@server/japanTime';
 import { PERIOD_DURATION_MS, type ForecastPeriod } from '@server/weather/bulletin';
 import { loadForecastAreas } from '@server/weather/forecastAreas';
-import { getJapanMidnight } from '@server/weather/forecastPeriods';
 import { saveBulletin } from '@server/weather/forecastStore';
 
 const SAMPLE_DAY_COUNT = 3;

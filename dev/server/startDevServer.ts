@@ -15,7 +15,7 @@ const PREVIEW_ORIGIN_PATTERN =
   /^http:\/\/(localhost|\[::1\]|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+)+)(:\d+)?$/;
 const PREVIEW_METHODS = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
 
-export interface DevServerOptions {
+interface DevServerOptions {
   /** Defaults to 127.0.0.1. */
   host?: string;
   /** Defaults to a free port. */

@@ -36,7 +36,7 @@ function calculateSliceLight(densities: Float32Array, isLitFromBelow: boolean): 
   return light;
 }
 
-function smoothStep(start: number, end: number, value: number): number {
+function calculateSmoothstep(start: number, end: number, value: number): number {
   const fraction = Math.min(1, Math.max(0, (value - start) / (end - start)));
   return fraction * fraction * (3 - 2 * fraction);
 }
@@ -59,7 +59,7 @@ export function renderCloud(definition: CloudDefinition): Record<CloudMask, Floa
     });
   }
   const applyHaze = (opacity: number, index: number): number =>
-    opacity * (1 - smoothStep(...definition.hazeRows, index / WIDTH));
+    opacity * (1 - calculateSmoothstep(...definition.hazeRows, index / WIDTH));
   const highlight = litOpacities.map(applyHaze);
   const shade = opacities
     .map(applyHaze)

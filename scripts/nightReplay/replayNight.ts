@@ -12,7 +12,7 @@ const WAKE_WINDOW_SEC = 30 * 60;
 const LEVEL_DB = 30;
 
 /** One simulated alarm. */
-export interface AlarmTrial {
+interface AlarmTrial {
   targetEpoch: Epoch;
   ringEpoch: Epoch;
 }

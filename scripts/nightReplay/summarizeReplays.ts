@@ -3,7 +3,7 @@ import type { Epoch } from './parseNightCsv';
 import type { NightReplay } from './replayNight';
 
 /** A figure about alarms is null when no night is long enough for a target. */
-export interface ReplaySummary {
+interface ReplaySummary {
   alarmCount: number;
   smartWakeOrN1Rate: number | null;
   fixedWakeOrN1Rate: number | null;

@@ -1,8 +1,6 @@
 import { roundCoordinate } from '@scripts/travelData/coordinates';
-import {
-  toMunicipalityPlace,
-  type MunicipalityIndex,
-} from '@server/places/address/MunicipalityIndex';
+import { toMunicipalityPlace } from '@server/places/address/municipality';
+import type { MunicipalityIndex } from '@server/places/address/MunicipalityIndex';
 import type { Landmark } from '@server/places/placeTables';
 import {
   readAirportNames,

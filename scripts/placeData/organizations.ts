@@ -1,4 +1,8 @@
-import { getNameStem, getShortName } from '@server/places/address/MunicipalityIndex';
+import {
+  getDesignatedCityName,
+  getNameStem,
+  getShortName,
+} from '@server/places/address/municipality';
 import type { Municipality, OrganizationRow } from '@server/places/placeTables';
 import type { PostalRecord } from './postalRecords';
 
@@ -30,7 +34,7 @@ function listNames(registeredName: string): string[] {
 
 /** 練馬東税務署 names its locality; 佐藤病院 can have namesakes that the table lacks. */
 function identifiesSite(name: string, municipality: Municipality): boolean {
-  const cityName = municipality.name.replace(/(?<=市).+区$/, '');
+  const cityName = getDesignatedCityName(municipality) ?? municipality.name;
   const localities = [municipality.prefecture, cityName, getShortName(municipality)];
   return (
     SINGLE_SITE_KIND.test(name) &&

@@ -2,7 +2,7 @@ import type { Coordinate } from '@contracts/common';
 import { calculateDistanceKm } from '@server/geo/distance';
 
 /** The approximate position of one town. */
-export interface PostalPoint {
+interface PostalPoint {
   postalCode: number;
   point: Coordinate;
   isNearBorder: boolean;

@@ -1,5 +1,6 @@
 import { isKana, toHiragana, toRomaji } from 'wanakana';
-import { getNameStem, type MunicipalityIndex } from '@server/places/address/MunicipalityIndex';
+import { getNameStem } from '@server/places/address/municipality';
+import type { MunicipalityIndex } from '@server/places/address/MunicipalityIndex';
 import type { Municipality, PlaceTables } from '@server/places/placeTables';
 import { toSearchKey } from '@server/places/text/searchKey';
 import { loadStations } from '@server/rail/stations';

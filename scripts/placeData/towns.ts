@@ -1,7 +1,8 @@
 import type { Coordinate } from '@contracts/common';
 import { roundCoordinate } from '@scripts/travelData/coordinates';
 import { calculateDistanceKm } from '@server/geo/distance';
-import { getShortName, type MunicipalityIndex } from '@server/places/address/MunicipalityIndex';
+import { getShortName } from '@server/places/address/municipality';
+import type { MunicipalityIndex } from '@server/places/address/MunicipalityIndex';
 import { MultiMap } from '@server/places/MultiMap';
 import type { Municipality, TownGroupRow, TownPointSource } from '@server/places/placeTables';
 import { toTownKey } from '@server/places/text/searchKey';

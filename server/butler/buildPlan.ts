@@ -13,7 +13,7 @@ import { filterByPeriod, type DoneTask, type PlanTask, type Task } from './tasks
 /** The note of a done task whose reason, such as its event, no longer exists. */
 const OBSOLETE_TASK_NOTE = 'すでにお済みです。';
 
-/** What the server remembers of the user when it plans a date. */
+/** The stored ticks and regeneration count of the account for one date. */
 export interface PlanState extends Preferences {
   doneTasks: DoneTask[];
 }
@@ -46,9 +46,9 @@ export function buildPlan(request: ButlerRequest, state: PlanState, now: number)
     ),
     ...planPeriod('morning', morning.window, candidates, state),
   ];
-  const unfittedCount = tasks.filter((task) => !task.done && task.dueAt === null).length;
+  const unscheduledCount = tasks.filter((task) => !task.done && task.dueAt === null).length;
   return {
-    summary: summarizePlan(day, morning, unfittedCount),
+    summary: summarizePlan(day, morning, unscheduledCount),
     bedtimeAt: night.bedtimeAt,
     wakeAt: morning.wakeAt,
     leaveBy: day.firstDeparture?.leaveBy ?? null,

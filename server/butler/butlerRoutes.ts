@@ -30,7 +30,7 @@ export function registerButlerRoutes(app: ApiServer, { database, getNow }: Route
       if (!updateTaskDone(database, accountId, params.id, body.done)) {
         throw new HttpError('not_found', `No butler task has id ${params.id}`);
       }
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

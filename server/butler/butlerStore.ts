@@ -4,7 +4,7 @@ import type { PlanState } from './buildPlan';
 import type { TaskStatistics } from './tasks/selectOptionalTasks';
 import type { DoneTask, PlanTask } from './tasks/task';
 
-export interface PlanKey {
+interface PlanKey {
   accountId: number;
   date: string;
 }

@@ -1,13 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays, formatISO, parseISO } from 'date-fns';
-import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
-
-/** Times that the planner chooses freely are multiples of five minutes. */
-const TIME_STEP_MS = 5 * millisecondsInMinute;
-
-export function convertMinutesToMs(minutes: number): number {
-  return minutes * millisecondsInMinute;
-}
+import { convertMinutesToMs } from './minutes';
 
 /** Returns the timestamp at which clocks in `timeZone` show `hour`:00 on the ISO date `date`. */
 export function getLocalHourAt(date: string, hour: number, timeZone: string): number {
@@ -26,21 +19,6 @@ export function shiftDate(date: string, dayCount: number): string {
 export function formatLocalTime(timestamp: number, timeZone: string): string {
   const wallClock = convertToWallClock(timestamp, timeZone);
   return `${wallClock.getUTCHours()}:${String(wallClock.getUTCMinutes()).padStart(2, '0')}`;
-}
-
-export function formatMinutes(durationMin: number): string {
-  const hours = Math.floor(durationMin / minutesInHour);
-  const minutes = durationMin % minutesInHour;
-  if (hours === 0) return `${minutes}分`;
-  return minutes === 0 ? `${hours}時間` : `${hours}時間${minutes}分`;
-}
-
-export function roundUpToStep(timestamp: number): number {
-  return Math.ceil(timestamp / TIME_STEP_MS) * TIME_STEP_MS;
-}
-
-export function roundDownToStep(timestamp: number): number {
-  return Math.floor(timestamp / TIME_STEP_MS) * TIME_STEP_MS;
 }
 
 /** Returns a Date whose UTC fields show the local time. `TZDate` makes several slow Intl calls. */

@@ -1,4 +1,5 @@
 import type { ButlerNight, ButlerRequest } from '@contracts/butler';
+import { calculateMean } from '@server/calculateMean';
 import { shiftDate } from './localTime';
 
 const LOOKBACK_DAYS = 7;
@@ -26,13 +27,13 @@ export function summarizeRecentSleep(request: ButlerRequest): RecentSleep | null
     .slice(0, AVERAGED_NIGHT_COUNT);
   if (nights.length === 0) return null;
 
-  const meanDurationMin = computeRoundedMean(nights.map((night) => night.durationMin));
+  const meanDurationMin = Math.round(calculateMean(nights.map((night) => night.durationMin)));
   const deficitMin = Math.max(0, request.sleepGoalMin - meanDurationMin);
   const stepCount = Math.floor(deficitMin / 2 / BEDTIME_ADVANCE_STEP_MIN);
   return {
     nightCount: nights.length,
     meanDurationMin,
-    meanLatencyMin: computeRoundedMean(nights.map((night) => night.latencyMin)),
+    meanLatencyMin: Math.round(calculateMean(nights.map((night) => night.latencyMin))),
     bedtimeAdvanceMin: Math.min(stepCount * BEDTIME_ADVANCE_STEP_MIN, MAX_BEDTIME_ADVANCE_MIN),
   };
 }
@@ -48,8 +49,4 @@ function mergeNightsByDate(sessions: ButlerNight[]): ButlerNight[] {
     });
   }
   return [...nightByDate.values()];
-}
-
-function computeRoundedMean(values: number[]): number {
-  return Math.round(values.reduce((sum, value) => sum + value, 0) / values.length);
 }

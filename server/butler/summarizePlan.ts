@@ -1,12 +1,13 @@
 import type { PlannedEvent } from './events/parseEvent';
 import { quoteTitle } from './events/quoteTitle';
-import { formatLocalTime, formatMinutes } from './localTime';
+import { formatLocalTime } from './localTime';
+import { formatMinutes } from './minutes';
 import type { PlannedDay } from './plannedDay';
 import type { Morning } from './schedule/planMorning';
 
 /** Returns one line of markdown: what the plan works back from, and what does not fit. */
-export function summarizePlan(day: PlannedDay, morning: Morning, unfittedCount: number): string {
-  return describeFirstEvent(day) + describeFit(day, morning, unfittedCount);
+export function summarizePlan(day: PlannedDay, morning: Morning, unscheduledCount: number): string {
+  return describeFirstEvent(day) + describeFit(day, morning, unscheduledCount);
 }
 
 function describeFirstEvent(day: PlannedDay): string {
@@ -30,9 +31,11 @@ function describeMissingTravel({ isOnline, needsOvernightTravel }: PlannedEvent)
   return isOnline ? '' : '出発時刻が決まっていないため、移動の時間は含んでいません。';
 }
 
-function describeFit(day: PlannedDay, morning: Morning, unfittedCount: number): string {
+function describeFit(day: PlannedDay, morning: Morning, unscheduledCount: number): string {
   if (morning.shortfallMin === 0) {
-    return unfittedCount === 0 ? '' : `時間に収まらないものが**${unfittedCount}件**あります。`;
+    return unscheduledCount === 0
+      ? ''
+      : `時間に収まらないものが**${unscheduledCount}件**あります。`;
   }
   const shortfall = `このままでは、朝の時間が**${formatMinutes(morning.shortfallMin)}**足りません。`;
   if (morning.advisedWakeAt <= day.now) return shortfall;

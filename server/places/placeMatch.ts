@@ -29,7 +29,7 @@ export function isInAnyArea({ place }: PlaceMatch, areas: PlaceMatch[]): boolean
   return areas.some((area) => isInArea(place, area.place));
 }
 
-export function setEvidence(matches: PlaceMatch[], evidence: Evidence): PlaceMatch[] {
+export function overrideEvidence(matches: PlaceMatch[], evidence: Evidence): PlaceMatch[] {
   return matches.map(({ place }) => ({ place, evidence }));
 }
 

@@ -25,10 +25,10 @@ export function registerPlaceRoutes(app: ApiServer, context: RouteContext): void
   app.get(
     '/stations',
     { schema: { querystring: coordinateQuerySchema, response: { 200: stationsResponseSchema } } },
-    ({ query }) => ({
-      places: getGazetteer()
-        .stations.findNearest(query, NEAREST_STATION_COUNT)
-        .map((station) => getGazetteer().stations.toPlace(station)),
-    }),
+    ({ query }) => {
+      const { stations } = getGazetteer();
+      const nearestStations = stations.findNearest(query, NEAREST_STATION_COUNT);
+      return { places: nearestStations.map((station) => stations.toPlace(station)) };
+    },
   );
 }

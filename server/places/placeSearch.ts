@@ -6,7 +6,7 @@ import { findCompletions } from './names/completions';
 import { findNameMatches } from './names/nameSearch';
 import { filterBySpelling } from './names/spelling';
 import { findSuggestions } from './names/suggestions';
-import { isConclusive, isInAnyArea, setEvidence, type PlaceMatch } from './placeMatch';
+import { isConclusive, isInAnyArea, overrideEvidence, type PlaceMatch } from './placeMatch';
 import { rankMatches, selectNearest } from './ranking';
 import { parseLocation } from './text/parseLocation';
 
@@ -51,7 +51,7 @@ function combineMatches(names: PlaceMatch[], addresses: PlaceMatch[]): PlaceMatc
         )
       : !hasTown && isConclusive(name) && isInAnyArea(name, addresses),
   );
-  if (confirmedNames.length > 0) return setEvidence(confirmedNames, 'explicit');
+  if (confirmedNames.length > 0) return overrideEvidence(confirmedNames, 'explicit');
   return hasTown ? addresses : [...names.filter(isConclusive), ...addresses];
 }
 

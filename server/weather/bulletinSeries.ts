@@ -6,7 +6,7 @@ export interface TimedValue {
 }
 
 /** Values by area code or station code, with the codes in document order. */
-export type Series = Map<string, TimedValue[]>;
+type Series = Map<string, TimedValue[]>;
 
 export interface BulletinSeries {
   threeHourWeather: Series;

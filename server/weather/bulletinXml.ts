@@ -61,7 +61,7 @@ const reportSchema = z.object({
   /** Validated by `readTimeSeries`, because a cancellation has no forecast in its body. */
   Body: z.unknown().optional(),
 });
-export type XmlReport = z.infer<typeof reportSchema>;
+type XmlReport = z.infer<typeof reportSchema>;
 
 export function parseReport(bytes: Uint8Array): XmlReport {
   const xml = decodeText(bytes).normalize().trim();

@@ -1,9 +1,9 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
+import { getJapanMidnight } from '@server/japanTime';
 import { PERIOD_DURATION_MS, type ForecastPeriod } from './bulletin';
 import type { BulletinSeries, TimedValue } from './bulletinSeries';
 import { classifyWeather } from './weatherClassification';
 
-const JAPAN_UTC_OFFSET_MS = 9 * millisecondsInHour;
 const PRECIPITATION_INTERVAL_MS = 6 * millisecondsInHour;
 const PERCENT_RANGE = { name: 'ProbabilityOfPrecipitation', min: 0, max: 100 };
 const TEMPERATURE_RANGE = { name: 'Temperature', min: -60, max: 60 };
@@ -62,11 +62,6 @@ function readTemperatures(series: BulletinSeries, stationCode: string, at: numbe
 
 function findDailyValue(values: TimedValue[] | undefined, at: number): TimedValue | undefined {
   return values?.find(({ startAt }) => getJapanMidnight(startAt) === getJapanMidnight(at));
-}
-
-/** Returns the start of the Japanese calendar day that contains `at`. */
-export function getJapanMidnight(at: number): number {
-  return at - ((at + JAPAN_UTC_OFFSET_MS) % millisecondsInDay);
 }
 
 function parseNumber(value: TimedValue | undefined, range: typeof PERCENT_RANGE): number | null {

@@ -2,11 +2,11 @@ import { getStatement } from '@server/database/getStatement';
 import type { Database } from '@server/database/openDatabase';
 import type { Bulletin, BulletinHeader, ForecastValues } from './bulletin';
 
-export interface StoredForecast extends ForecastValues {
+interface StoredForecast extends ForecastValues {
   issuedAt: number;
 }
 
-export interface ForecastCoverage {
+interface ForecastCoverage {
   newestIssuedAt: number | null;
   /** The number of areas that have a forecast for the current time. */
   areaCount: number;

@@ -37,7 +37,7 @@ const HOURS_BY_TIME_TERM: Record<string, HourRange> = {
 const TIME_TERM = Object.keys(HOURS_BY_TIME_TERM).join('|');
 const TIME_PHRASE_PATTERN = new RegExp(`(${TIME_TERM})(?:(から)(${TIME_TERM})?|(まで))?`, 'g');
 
-export interface PeriodDescription {
+interface PeriodDescription {
   /** The dominant weather of the three hours, for example くもり. */
   weatherText: string;
   /** Hour of the day in Japan at which the period starts. */

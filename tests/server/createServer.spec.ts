@@ -50,7 +50,7 @@ const VALID_INPUTS = {
   'PATCH /butler/tasks/:id': { done: true },
 };
 
-const generatedValue = fc.oneof(
+const arbitraryValue = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
   fc.string({ unit: 'binary' }),
   fc.double({ min: -200, max: 200 }),
@@ -123,7 +123,7 @@ describe.each(Object.entries(VALID_INPUTS))('%s', (route, validInput) => {
 
   it('never responds to a corrupted input with a server error', async () => {
     const corruptedInput = fc
-      .tuple(fc.constantFrom(...listPaths(validInput)), generatedValue)
+      .tuple(fc.constantFrom(...listPaths(validInput)), arbitraryValue)
       .map(([path, value]) => replaceAtPath(validInput, path, value));
 
     await fc.assert(

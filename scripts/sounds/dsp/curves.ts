@@ -24,7 +24,7 @@ export function createRandomCurve(
 }
 
 /** A raised-cosine ramp from 0 that stays at 1 after `rampSec`. */
-export function computeRampGain(timeSec: number, rampSec: number): number {
+function computeRampGain(timeSec: number, rampSec: number): number {
   return timeSec >= rampSec ? 1 : (1 - Math.cos((Math.PI * timeSec) / rampSec)) / 2;
 }
 

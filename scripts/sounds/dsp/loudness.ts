@@ -1,3 +1,4 @@
+import { calculateMean } from '@server/calculateMean';
 import { applyFilter } from './filters';
 import { convertDbToGain, mapSamples, type Signal } from './signal';
 
@@ -16,10 +17,6 @@ const RELATIVE_GATE_LU = -10;
 
 function convertPowerToLufs(power: number): number {
   return CALIBRATION_OFFSET_DB + 10 * Math.log10(power);
-}
-
-function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 export function computeMeanSquare(samples: Float64Array): number {
@@ -42,7 +39,7 @@ function computeBlockPowers(signal: Signal): number[] {
 
 function computeGatedLufs(blockPowers: readonly number[], gateLufs: number): number {
   const gatedPowers = blockPowers.filter((power) => convertPowerToLufs(power) > gateLufs);
-  return convertPowerToLufs(computeMean(gatedPowers));
+  return convertPowerToLufs(calculateMean(gatedPowers));
 }
 
 /** Integrated loudness of one channel, as ITU-R BS.1770 defines it. */

@@ -1,3 +1,4 @@
+import { convertToKatakana } from '@server/text/convertToKatakana';
 import {
   APPOINTMENT_PATTERNS,
   MEAL_PATTERNS,
@@ -13,8 +14,6 @@ interface KindMatcher {
   pattern: RegExp;
 }
 
-const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
-
 /** A title has at most one kind from each group. */
 const MATCHER_GROUPS = [
   { ...OUTING_PATTERNS, ...APPOINTMENT_PATTERNS, ...REMINDER_PATTERNS },
@@ -27,7 +26,7 @@ const CANCELLATION =
   /(?<!(雨天時?は?|雨なら))(中止|延期)|キャンセル(?!待|不可|料)|欠席|不参加|休講/;
 
 /** Phrases that contain a keyword but mean something else: a room, a workplace, another's plan. */
-const FALSE_KEYWORDS = [
+const FALSE_POSITIVE_PATTERNS = [
   /(会議|面接|研修|講義|診察)室|ミーティング(ルーム|スペース)|(病院|役所|役場|空港)(前|駅)/g,
   /(単体|結合|総合|負荷|性能|受け?入れ?|動作|耐久|臨床)試験|試験(運用|導入|監督|環境)|試験場/g,
   /(病院|医院|クリニック|歯科)(?=\s?(訪問|[日夜]勤|勤務|当直|バイト|実習))/g,
@@ -56,7 +55,10 @@ const BOOKED_KINDS: EventKind[] = ['vet', 'dentist', 'vaccination', 'checkup', '
 export function classifyTitle(title: string): EventKind[] {
   const normalizedTitle = normalizeTitle(title);
   if (CANCELLATION.test(normalizedTitle)) return [];
-  const text = FALSE_KEYWORDS.reduce((rest, phrase) => rest.replace(phrase, ' '), normalizedTitle);
+  const text = FALSE_POSITIVE_PATTERNS.reduce(
+    (rest, phrase) => rest.replace(phrase, ' '),
+    normalizedTitle,
+  );
   const spellings = [...new Set([text, convertToKatakana(text)])];
   return MATCHER_GROUPS.flatMap(
     (matchers) => matchers.find((matcher) => matchesKind(text, spellings, matcher))?.kind ?? [],
@@ -84,13 +86,6 @@ function normalizeTitle(title: string): string {
     .replace(/(?<=[ァ-ヶ])[\p{Pd}−]/gu, 'ー')
     .replace(/[\s\p{Extended_Pictographic}]+/gu, ' ')
     .trim();
-}
-
-/** Keeps the index of every character. */
-function convertToKatakana(text: string): string {
-  return text.replace(/[ぁ-ゖ]/g, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET),
-  );
 }
 
 function compileMatchers(patterns: Partial<Record<EventKind, RegExp>>): KindMatcher[] {

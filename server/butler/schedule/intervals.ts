@@ -1,4 +1,4 @@
-import { convertMinutesToMs } from '@server/butler/localTime';
+import { convertMinutesToMs } from '@server/butler/minutes';
 
 /** Includes `startAt` and excludes `endAt`. */
 export interface Interval {

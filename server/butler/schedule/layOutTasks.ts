@@ -1,4 +1,4 @@
-import { convertMinutesToMs } from '@server/butler/localTime';
+import { convertMinutesToMs } from '@server/butler/minutes';
 import { PHASES, type Phase, type Task } from '@server/butler/tasks/task';
 import { findEarliestStart, findLatestStart, type Interval } from './intervals';
 

@@ -1,11 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { getReadyBy, isCommitment, isOuting } from '@server/butler/events/parseEvent';
-import {
-  convertMinutesToMs,
-  getLocalHourAt,
-  roundDownToStep,
-  roundUpToStep,
-} from '@server/butler/localTime';
+import { getLocalHourAt } from '@server/butler/localTime';
+import { convertMinutesToMs, roundDownToStep, roundUpToStep } from '@server/butler/minutes';
 import type { PlannedDay } from '@server/butler/plannedDay';
 import { filterByPeriod, type Task } from '@server/butler/tasks/task';
 import { findLatestWindowStart, type Deadlines, type TimeWindow } from './layOutTasks';

@@ -1,5 +1,5 @@
 import { getReturnAt } from '@server/butler/events/parseEvent';
-import { convertMinutesToMs, roundDownToStep, roundUpToStep } from '@server/butler/localTime';
+import { convertMinutesToMs, roundDownToStep, roundUpToStep } from '@server/butler/minutes';
 import type { PlannedDay } from '@server/butler/plannedDay';
 import { sumDurationsMin, type Task } from '@server/butler/tasks/task';
 import type { TimeWindow } from './layOutTasks';

@@ -40,12 +40,12 @@ function selectDoneIntervals(
 
 /** Stops at a required task that does not fit, so that no lesser task takes its time. */
 function fitTasks(tasks: Task[], window: TimeWindow): Map<string, number> {
-  const fittedTasks: Task[] = [];
+  const scheduledTasks: Task[] = [];
   let startByKey = new Map<string, number>();
   for (const task of tasks) {
-    const layout = layOutTasks([...fittedTasks, task], window);
+    const layout = layOutTasks([...scheduledTasks, task], window);
     if (layout) {
-      fittedTasks.push(task);
+      scheduledTasks.push(task);
       startByKey = layout;
     } else if (task.isRequired) {
       break;

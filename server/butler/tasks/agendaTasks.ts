@@ -1,6 +1,7 @@
 import { getReadyBy, isCommitment, isOuting } from '@server/butler/events/parseEvent';
 import { quoteTitle } from '@server/butler/events/quoteTitle';
-import { convertMinutesToMs, formatLocalTime } from '@server/butler/localTime';
+import { formatLocalTime } from '@server/butler/localTime';
+import { convertMinutesToMs } from '@server/butler/minutes';
 import type { PlannedDay } from '@server/butler/plannedDay';
 import { findEarliestStart } from '@server/butler/schedule/intervals';
 import { includeIf, type Task } from './task';

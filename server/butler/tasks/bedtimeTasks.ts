@@ -1,6 +1,7 @@
 import { differenceInMinutes } from 'date-fns';
 import { getReadyBy } from '@server/butler/events/parseEvent';
-import { formatLocalTime, formatMinutes, getLocalDate } from '@server/butler/localTime';
+import { formatLocalTime, getLocalDate } from '@server/butler/localTime';
+import { formatMinutes } from '@server/butler/minutes';
 import type { PlannedDay } from '@server/butler/plannedDay';
 import type { Morning } from '@server/butler/schedule/planMorning';
 import { LIGHTS_OUT_MIN, type Night } from '@server/butler/schedule/planNight';
@@ -40,21 +41,21 @@ export function buildLightsOutTask(day: PlannedDay, morning: Morning, night: Nig
     phase: 'lightsOut',
     durationMin: LIGHTS_OUT_MIN,
     text: '明かりを消して布団に入る',
-    note: explainBedtime(day, morning, night),
+    note: describeBedtime(day, morning, night),
     isRequired: true,
   };
 }
 
-function explainBedtime(
+function describeBedtime(
   { recentSleep, timeZone }: PlannedDay,
   morning: Morning,
   night: Night,
 ): string {
   const wakeTime = formatLocalTime(morning.advisedWakeAt, timeZone);
   const duration = formatMinutes(differenceInMinutes(morning.advisedWakeAt, night.bedtimeAt));
-  const outlook = `${wakeTime}まで**${duration}**お休みになれます。`;
-  if (night.isLate) return `睡眠を優先して、支度は最小限にしました。${outlook}`;
-  if (!recentSleep?.bedtimeAdvanceMin) return `${outlook}どうぞごゆっくり。`;
+  const sleepDurationText = `${wakeTime}まで**${duration}**お休みになれます。`;
+  if (night.isLate) return `睡眠を優先して、支度は最小限にしました。${sleepDurationText}`;
+  if (!recentSleep?.bedtimeAdvanceMin) return `${sleepDurationText}どうぞごゆっくり。`;
 
   const { nightCount, meanDurationMin, bedtimeAdvanceMin } = recentSleep;
   const subject = nightCount === 1 ? '前回の睡眠が' : `直近${nightCount}回の睡眠が平均`;

@@ -30,12 +30,12 @@ export function listEventTasks({ events, timeZone }: PlannedDay): Task[][] {
       .flatMap((kind) => TASKS_BY_KIND[kind])
       .filter((task) => !event.isOnline || task.appliesOnline)
       .map((task, index) =>
-        index === 0 ? { ...task, note: introduceEvent(event, timeZone) + task.note } : task,
+        index === 0 ? { ...task, note: describeEvent(event, timeZone) + task.note } : task,
       ),
   );
 }
 
-function introduceEvent(event: PlannedEvent, timeZone: string): string {
+function describeEvent(event: PlannedEvent, timeZone: string): string {
   const title = quoteTitle(event.title);
   if (event.kinds.every(isReminderKind)) return `カレンダーに${title}とあります。`;
   if (event.isAllDay) return `${title}のご予定です。`;

@@ -1,7 +1,8 @@
 import { differenceInMinutes } from 'date-fns';
 import type { PlannedEvent } from '@server/butler/events/parseEvent';
 import { quoteTitle } from '@server/butler/events/quoteTitle';
-import { convertMinutesToMs, formatLocalTime, formatMinutes } from '@server/butler/localTime';
+import { formatLocalTime } from '@server/butler/localTime';
+import { convertMinutesToMs, formatMinutes } from '@server/butler/minutes';
 import type { PlannedDay } from '@server/butler/plannedDay';
 import { findFreeAt } from '@server/butler/schedule/planNight';
 import { filterByPeriod, sumDurationsMin, type Task } from './task';
@@ -97,8 +98,8 @@ function limitToFirstCall(durationMin: number, day: PlannedDay, dayTasks: Task[]
 }
 
 function maySleepPastNoon(day: PlannedDay): boolean {
-  const restedAt = findFreeAt(day, day.noonAt) + convertMinutesToMs(day.sleepGoalMin);
-  return (day.alarmAt ?? restedAt) >= day.noonAt;
+  const sleepGoalMetAt = findFreeAt(day, day.noonAt) + convertMinutesToMs(day.sleepGoalMin);
+  return (day.alarmAt ?? sleepGoalMetAt) >= day.noonAt;
 }
 
 /** Locking up shares `doorMin` with the required door tasks, such as taking an umbrella. */

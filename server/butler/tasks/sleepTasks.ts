@@ -1,4 +1,4 @@
-import { formatMinutes } from '@server/butler/localTime';
+import { formatMinutes } from '@server/butler/minutes';
 import type { PlannedDay } from '@server/butler/plannedDay';
 import { includeIf, type Task } from './task';
 

@@ -1,26 +1,10 @@
 import type { Coordinate } from '@contracts/common';
-import type { Place } from '@contracts/places';
 import { PointIndex } from '@server/geo/PointIndex';
 import { MultiMap } from '@server/places/MultiMap';
 import { NameIndex } from '@server/places/NameIndex';
 import type { Municipality } from '@server/places/placeTables';
 import { toSearchKey } from '@server/places/text/searchKey';
-
-const PARENT_NAME = /^.+?郡(?=.+[町村]$)|^.+市(?=.+区$)/;
-
-/** Returns the name without its county or designated city: 瑞穂町, 西区. */
-export function getShortName({ name }: Pick<Municipality, 'name'>): string {
-  return name.replace(PARENT_NAME, '');
-}
-
-/** Returns the name of a prefecture or municipality without its suffix, such as 県 or 市. */
-export function getNameStem(name: string): string {
-  return name.replace(/[都府県市区町村]$/, '');
-}
-
-export function toMunicipalityPlace({ prefecture, name, lat, lon }: Municipality): Place {
-  return { name, address: prefecture + name, lat, lon, precision: 'municipality' };
-}
+import { getDesignatedCityName, getShortName } from './municipality';
 
 export class MunicipalityIndex {
   readonly municipalities: Municipality[];
@@ -37,8 +21,8 @@ export class MunicipalityIndex {
         this.byKey.add(toSearchKey(name), municipality);
         this.byKey.add(toSearchKey(municipality.prefecture + name), municipality);
       }
-      const parentName = municipality.name.match(PARENT_NAME)?.[0];
-      if (parentName?.endsWith('市')) this.wardsByCityName.add(parentName, municipality);
+      const cityName = getDesignatedCityName(municipality);
+      if (cityName) this.wardsByCityName.add(cityName, municipality);
     }
     this.pointIndex = new PointIndex(this.listUndivided());
   }

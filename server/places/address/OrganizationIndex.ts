@@ -2,12 +2,13 @@ import type { Place } from '@contracts/places';
 import { NameIndex } from '@server/places/NameIndex';
 import type { Municipality, OrganizationRow } from '@server/places/placeTables';
 import { toSearchKey, toSearchSegments } from '@server/places/text/searchKey';
-import { toMunicipalityPlace, type MunicipalityIndex } from './MunicipalityIndex';
+import { toMunicipalityPlace } from './municipality';
+import type { MunicipalityIndex } from './MunicipalityIndex';
 import { listTownCandidates } from './street';
 import { toTownPlace } from './town';
 import type { TownLocator } from './TownLocator';
 
-export interface Organization {
+interface Organization {
   name: string;
   municipality: Municipality;
   street: string;

@@ -1,4 +1,5 @@
 import type { Coordinate } from '@contracts/common';
+import { calculateMean } from '@server/calculateMean';
 import { calculateDistanceKm } from '@server/geo/distance';
 import type { Municipality } from '@server/places/placeTables';
 import { toTownKey } from '@server/places/text/searchKey';
@@ -81,7 +82,7 @@ export class TownLocator {
 
 function calculateCentroid(points: Coordinate[]): Coordinate {
   return {
-    lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
-    lon: points.reduce((sum, { lon }) => sum + lon, 0) / points.length,
+    lat: calculateMean(points.map(({ lat }) => lat)),
+    lon: calculateMean(points.map(({ lon }) => lon)),
   };
 }

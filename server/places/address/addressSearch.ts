@@ -3,14 +3,14 @@ import type { Place } from '@contracts/places';
 import type { Gazetteer } from '@server/places/gazetteer';
 import {
   isConclusive,
-  setEvidence,
+  overrideEvidence,
   type Evidence,
   type PlaceMatch,
 } from '@server/places/placeMatch';
 import { MAX_PLACE_COUNT, selectNearest } from '@server/places/ranking';
 import type { ParsedLocation } from '@server/places/text/parseLocation';
 import { isDetailText, isGenericName } from '@server/places/text/vocabulary';
-import { toMunicipalityPlace } from './MunicipalityIndex';
+import { toMunicipalityPlace } from './municipality';
 import { findMunicipalityMentions, type MunicipalityMention } from './municipalityMentions';
 import { listNumberedTowns, listTownCandidates } from './street';
 import { toTownPlace } from './town';
@@ -41,7 +41,7 @@ export function findAddressMatches(
     writtenMatches.some(({ place }) => postalPlaces[0].address.startsWith(place.address));
   return isConsistent
     ? postalMatches
-    : setEvidence([...writtenMatches, ...postalMatches], 'partial');
+    : overrideEvidence([...writtenMatches, ...postalMatches], 'partial');
 }
 
 /** Finds an address without a municipality, such as 丸の内1-9-1. */

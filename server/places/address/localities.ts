@@ -2,7 +2,8 @@ import type { Place } from '@contracts/places';
 import { PointIndex } from '@server/geo/PointIndex';
 import type { Landmark } from '@server/places/placeTables';
 import type { BundledTownIndex } from './BundledTownIndex';
-import { toMunicipalityPlace, type MunicipalityIndex } from './MunicipalityIndex';
+import { toMunicipalityPlace } from './municipality';
+import type { MunicipalityIndex } from './MunicipalityIndex';
 
 /** A point with a known municipality. `address` is its prefecture and municipality. */
 export type Locality = Pick<Place, 'lat' | 'lon' | 'address'>;

@@ -1,6 +1,6 @@
 import type { Coordinate } from '@contracts/common';
 import type { Place } from '@contracts/places';
-import { toMunicipalityPlace } from '@server/places/address/MunicipalityIndex';
+import { toMunicipalityPlace } from '@server/places/address/municipality';
 import { findMunicipalityMentions } from '@server/places/address/municipalityMentions';
 import { toTownPlace, type Town } from '@server/places/address/town';
 import type { Gazetteer } from '@server/places/gazetteer';

@@ -2,8 +2,8 @@ import {
   getNameStem,
   getShortName,
   toMunicipalityPlace,
-  type MunicipalityIndex,
-} from '@server/places/address/MunicipalityIndex';
+} from '@server/places/address/municipality';
+import type { MunicipalityIndex } from '@server/places/address/MunicipalityIndex';
 import { MultiMap } from '@server/places/MultiMap';
 import { NameIndex } from '@server/places/NameIndex';
 import type { Evidence, PlaceMatch } from '@server/places/placeMatch';

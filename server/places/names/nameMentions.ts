@@ -8,7 +8,7 @@ import {
 } from '@server/places/text/vocabulary';
 import { lookUpName, type NamedPlaces } from './nameLookup';
 
-export interface NameMentions {
+interface NameMentions {
   mentions: NamedPlaces[];
   /** The segments that are not part of a name. */
   otherSegments: string[];

@@ -1,5 +1,10 @@
 import type { Gazetteer } from '@server/places/gazetteer';
-import { isConclusive, isInAnyArea, setEvidence, type PlaceMatch } from '@server/places/placeMatch';
+import {
+  isConclusive,
+  isInAnyArea,
+  overrideEvidence,
+  type PlaceMatch,
+} from '@server/places/placeMatch';
 import { isDetailText, isMeetingPointText } from '@server/places/text/vocabulary';
 import type { NamedPlaces } from './nameLookup';
 import { findNameMentions } from './nameMentions';
@@ -29,12 +34,12 @@ function matchSegments(gazetteer: Gazetteer, segments: string[]): PlaceMatch[] {
     const areas = [...qualifier.matches, ...qualifier.regions];
     const qualifiedMatches = matches.filter((match) => isInAnyArea(match, areas));
     if (qualifiedMatches.length === 0) {
-      return setEvidence([...matches, ...qualifier.matches], 'partial');
+      return overrideEvidence([...matches, ...qualifier.matches], 'partial');
     }
-    matches = setEvidence(qualifiedMatches, 'explicit');
+    matches = overrideEvidence(qualifiedMatches, 'explicit');
   }
   const isComplete = otherSegments.every((segment) => isIgnorable(segment, subject.kind));
-  return isComplete ? matches : setEvidence(matches, 'partial');
+  return isComplete ? matches : overrideEvidence(matches, 'partial');
 }
 
 /** Returns the most specific name. Area names run from large to small: 大阪 京橋. */

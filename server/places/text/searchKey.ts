@@ -1,6 +1,5 @@
 import { kanji2number } from '@geolonia/japanese-numeral';
-
-const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
+import { convertToKatakana } from '@server/text/convertToKatakana';
 
 /** Each pair is a variant character followed by its standard form. */
 const VARIANT_PAIRS =
@@ -23,11 +22,9 @@ const FOLDABLE_CHARACTER = new RegExp(`[^一-鿿]|${NUMERAL}|${VARIANT_CHARACTER
 
 /** Unifies character width, case, kana, variant kanji and the numbers of an address. */
 export function foldSpelling(text: string): string {
-  return text
-    .normalize('NFKC')
+  return convertToKatakana(text.normalize('NFKC'))
     .toLowerCase()
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
-    .replace(/[ぁ-ゖ]/g, toKatakana)
     .replace(VARIANT_CHARACTER, (character) => STANDARD_CHARACTERS.get(character) ?? character)
     .replace(NUMBER_SEPARATOR, '-')
     .replace(ADDRESS_KANJI_NUMBER, (numeral) => String(kanji2number(numeral)));
@@ -53,8 +50,4 @@ export function removeSectionPrefixes(text: string): string {
 /** The `towns` table stores these keys, so a change to them requires a migration. */
 export function toTownKey(townName: string): string {
   return removeSectionPrefixes(toSearchKey(townName));
-}
-
-function toKatakana(hiragana: string): string {
-  return String.fromCharCode(hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET);
 }

@@ -20,11 +20,11 @@ function renderVisiblePixels(iconName, sizePx) {
   })).filter(({ alpha }) => alpha > 0);
 }
 
-test('the App Store icon has no alpha channel', () => {
+it('gives the App Store icon no alpha channel', () => {
   expect(readFileSync('assets/images/icon.png')[PNG_COLOR_TYPE_OFFSET]).toBe(PNG_COLOR_TYPE_RGB);
 });
 
-test('the themed Android icon stays inside the 66 dp safe zone', () => {
+it('keeps the themed Android icon inside the 66 dp safe zone', () => {
   const distances = renderVisiblePixels('adaptive-icon-monochrome', 108).map(({ x, y }) =>
     Math.hypot(x, y),
   );
@@ -32,7 +32,7 @@ test('the themed Android icon stays inside the 66 dp safe zone', () => {
   expect(Math.max(...distances)).toBeLessThan(33);
 });
 
-test('the notification icon is white', () => {
+it('draws the notification icon in white', () => {
   const opaquePixels = renderVisiblePixels('notification-icon', 96).filter(
     ({ alpha }) => alpha === 255,
   );

@@ -44,9 +44,11 @@ describe('the morning', () => {
   });
 
   it('gives up breakfast before grooming', () => {
-    const unfittedTasks = buildTestPlan(tightMorning).tasks.filter((task) => task.dueAt === null);
+    const unscheduledTasks = buildTestPlan(tightMorning).tasks.filter(
+      (task) => task.dueAt === null,
+    );
 
-    expect(unfittedTasks.map((task) => task.text)).toEqual(['朝食をとる']);
+    expect(unscheduledTasks.map((task) => task.text)).toEqual(['朝食をとる']);
   });
 
   it('fits an umbrella into the usual preparation time', () => {

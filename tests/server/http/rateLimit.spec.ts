@@ -1,17 +1,27 @@
 import { randomUUID } from 'node:crypto';
+import { findOrCreateAccount } from '@server/auth/accountStore';
+import { createSession } from '@server/auth/sessionStore';
 import { startTestServer, type TestServer } from '@tests/support/testServer';
 
 // `inject` only labels a request with these documentation addresses; it opens no connection.
 const PROXY_ADDRESS = '192.0.2.100';
+const NOW = Date.parse('2027-01-12T07:00:00+09:00');
 
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer({ rateLimitPerMinute: 120, trustedProxies: [PROXY_ADDRESS] });
+  server.setNow(NOW);
 });
 afterAll(() => server.close());
 
 function getEntitlement(remoteAddress: string, headers = {}) {
   return server.app.inject({ url: '/entitlement', remoteAddress, headers });
+}
+
+/** Creates the session in the database, because the sign-in routes allow only two requests here. */
+function createAccountHeaders() {
+  const accountId = findOrCreateAccount(server.database, `${randomUUID()}@example.com`, NOW);
+  return { authorization: `Bearer ${createSession(server.database, accountId, NOW)}` };
 }
 
 async function exhaustLimit(remoteAddress: string, headers = {}) {
@@ -27,24 +37,33 @@ it('refuses the request after the limit', async () => {
   });
 });
 
+it('limits an account across addresses', async () => {
+  const headers = createAccountHeaders();
+  await exhaustLimit('192.0.2.5', headers);
+
+  expect((await getEntitlement('192.0.2.6', headers)).statusCode).toBe(429);
+});
+
 it('counts accounts behind one address separately', async () => {
-  const firstHeaders = { authorization: `Bearer ${await server.signIn('first@example.com')}` };
-  const secondHeaders = { authorization: `Bearer ${await server.signIn('second@example.com')}` };
+  const otherHeaders = createAccountHeaders();
+  await exhaustLimit('192.0.2.2', createAccountHeaders());
 
-  await exhaustLimit('192.0.2.2', firstHeaders);
+  expect((await getEntitlement('192.0.2.2', otherHeaders)).statusCode).toBe(200);
+});
 
-  expect((await getEntitlement('192.0.2.2', firstHeaders)).statusCode).toBe(429);
-  expect((await getEntitlement('192.0.2.2', secondHeaders)).statusCode).toBe(200);
+it('limits a client of a trusted proxy', async () => {
+  const headers = { 'x-forwarded-for': '198.51.100.4' };
+  await exhaustLimit(PROXY_ADDRESS, headers);
+
+  expect((await getEntitlement(PROXY_ADDRESS, headers)).statusCode).toBe(429);
 });
 
 it('counts the clients of a trusted proxy separately', async () => {
-  const firstHeaders = { 'x-forwarded-for': '198.51.100.1' };
-  const secondHeaders = { 'x-forwarded-for': '198.51.100.2' };
+  await exhaustLimit(PROXY_ADDRESS, { 'x-forwarded-for': '198.51.100.1' });
 
-  await exhaustLimit(PROXY_ADDRESS, firstHeaders);
+  const response = await getEntitlement(PROXY_ADDRESS, { 'x-forwarded-for': '198.51.100.2' });
 
-  expect((await getEntitlement(PROXY_ADDRESS, firstHeaders)).statusCode).toBe(429);
-  expect((await getEntitlement(PROXY_ADDRESS, secondHeaders)).statusCode).toBe(401);
+  expect(response.statusCode).toBe(401);
 });
 
 it('ignores X-Forwarded-For from an untrusted address', async () => {
