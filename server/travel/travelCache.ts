@@ -5,6 +5,8 @@ import type { Database } from '@server/database/openDatabase';
 import type { Trip } from './trip';
 
 const DEFAULT_MAX_ENTRY_COUNT = 20_000;
+/** An import holds the write lock, or the disk is full. */
+const SKIPPED_WRITE_CODES = ['SQLITE_BUSY', 'SQLITE_FULL'];
 
 export interface TravelCache {
   getResponse(trip: Trip, trafficRevision: number): TravelResponse | undefined;
@@ -46,7 +48,7 @@ function computeKey(trip: Trip, trafficRevision: number): string {
   return computeHash(JSON.stringify([trip, trafficRevision]));
 }
 
-/** Runs `write` without a disk flush, and skips it while an import holds the write lock. */
+/** Runs `write` without a disk flush, and skips it on one of `SKIPPED_WRITE_CODES`. */
 function runOptionalWrite(database: Database, write: () => void): void {
   const busyTimeoutMs = database.pragma('busy_timeout', { simple: true });
   const synchronous = database.pragma('synchronous', { simple: true });
@@ -54,7 +56,7 @@ function runOptionalWrite(database: Database, write: () => void): void {
   try {
     write();
   } catch (error) {
-    if ((error as InstanceType<SqliteError>).code !== 'SQLITE_BUSY') throw error;
+    if (!SKIPPED_WRITE_CODES.includes((error as InstanceType<SqliteError>).code)) throw error;
   } finally {
     database.exec(`PRAGMA busy_timeout = ${busyTimeoutMs}; PRAGMA synchronous = ${synchronous}`);
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Database } from '@server/database/openDatabase';
 import { loadLines } from '@server/rail/lines';
+import { decodeText } from '@server/text/decodeText';
 import { readConnections } from '@server/travel/transit/connections';
 import { trafficReportSchema, type TrafficReport } from './trafficReport';
 import { createTrafficStore } from './trafficStore';
@@ -9,7 +10,7 @@ const MAX_REPORTED_ISSUE_COUNT = 5;
 
 /** Replaces the stored report of the same `source` and returns a one-line summary. */
 export function importTraffic(database: Database, bytes: Uint8Array): string {
-  const report = parseReport(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  const report = parseReport(decodeText(bytes));
   validateLineNames(report);
   createTrafficStore(database).saveReport(report);
   return `source "${report.source}", congestion entries: ${report.congestion.length}, line delays: ${report.lineDelays.length}`;

@@ -68,6 +68,15 @@ it('skips the write while an import holds the write lock', () => {
   expect(cache.getResponse(TRIP, 2)).toBeUndefined();
 });
 
+it('skips the write when the disk is full', () => {
+  const largeResponse = { ...RESPONSE, legs: Array(1000).fill(RESPONSE.legs[0]) };
+  database.pragma('max_page_count = 1');
+
+  cache.saveResponse(TRIP, 2, largeResponse);
+
+  expect(cache.getResponse(TRIP, 2)).toBeUndefined();
+});
+
 it.each([
   ['synchronous', 2],
   ['busy_timeout', 5000],

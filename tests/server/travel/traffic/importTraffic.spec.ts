@@ -89,8 +89,10 @@ it('suggests the full name of an unknown line', () => {
   );
 });
 
-it('rejects a file in Shift_JIS', () => {
-  expect(() => importTraffic(database, encode(REPORT_TEXT, 'Shift_JIS'))).toThrow('utf-8');
+it.each(['utf-16', 'cp932'])('stores the report from a file in %s', (encoding) => {
+  importTraffic(database, encode(REPORT_TEXT, encoding));
+
+  expect(listReports()).toEqual([REPORT]);
 });
 
 it('keeps the stored report when a file is truncated', () => {
