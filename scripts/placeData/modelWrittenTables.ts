@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { readCsvTable } from '@server/travel/readCsvTable';
+import { readCsvTable } from '@server/text/readCsvTable';
 
 const TABLE_DIRECTORY = join(__dirname, 'modelWritten');
 

@@ -1,6 +1,7 @@
 import type { Coordinate } from '@contracts/common';
 import { calculateDistanceKm } from '@server/geo/distance';
 import { PointIndex } from '@server/geo/PointIndex';
+import { assignComponents } from '@server/travel/assignComponents';
 import type { RoadNode } from '@server/travel/road/roadNetwork';
 import { calculateDirection, roundCoordinate } from './coordinates';
 import { selectMeshPoints, type MeshSources } from './meshPoints';
@@ -13,7 +14,6 @@ const SECTOR_COUNT = 6;
 const SETTLED_RADIUS_KM = 5;
 /** Road distance divided by edge length. The zigzag of a path through the mesh adds about 5%. */
 const EDGE_DETOUR_FACTOR = { settled: 1.23, mountain: 1.5, listedRoad: 1.08 };
-const UNASSIGNED_COMPONENT = -1;
 
 /** Builds the road graph: a mesh over all land, joined to the listed expressways and bridges. */
 export function buildRoadNodes(
@@ -30,7 +30,7 @@ export function buildRoadNodes(
       index: nodes.length,
       ...roundCoordinate(point),
       ...getSpeeds(point, expressway?.roadClass ?? 'ordinary'),
-      component: UNASSIGNED_COMPONENT,
+      component: 0,
       edges: [],
       expressway: expressway?.name,
     };
@@ -58,7 +58,7 @@ export function buildRoadNodes(
       .slice(1)
       .forEach((node, index) => linkNodes(roadNodes[index], node, EDGE_DETOUR_FACTOR.listedRoad));
   }
-  assignComponents(nodes);
+  assignComponents(nodes, ({ edges }) => edges.map(([nodeIndex]) => nodes[nodeIndex]));
   return nodes;
 }
 
@@ -92,17 +92,6 @@ function linkMesh(nodes: RoadNode[], { landMap, settlements }: MeshSources): voi
       linkedSectors.add(sector);
       const terrain = settledNodes.has(node) && settledNodes.has(neighbor) ? 'settled' : 'mountain';
       linkNodes(node, neighbor, EDGE_DETOUR_FACTOR[terrain]);
-    }
-  }
-}
-
-function assignComponents(nodes: RoadNode[]): void {
-  for (const root of nodes) {
-    const stack = [root];
-    for (let node = stack.pop(); node; node = stack.pop()) {
-      if (node.component !== UNASSIGNED_COMPONENT) continue;
-      node.component = root.index;
-      stack.push(...node.edges.map(([nodeIndex]) => nodes[nodeIndex]));
     }
   }
 }

@@ -1,6 +1,6 @@
 // Usage: npm run generate:travel
 // Rebuilds the JSON tables in server/data/rail and server/data/road.
-import { writeFileSync } from 'node:fs';
+import { writeJsonTable } from '@scripts/writeJsonTable';
 import { COASTLINES_PATH, LandMap } from '@server/geo/LandMap';
 import { LINES_PATH } from '@server/rail/lines';
 import { STATIONS_PATH } from '@server/rail/stations';
@@ -13,12 +13,6 @@ import { readPackageLines } from './packageLines';
 import { readTowns } from './population';
 import { readRoads } from './roads';
 import { createSpeedModel } from './roadSpeeds';
-
-/** Writes one row per line of text, which keeps diffs readable. */
-function writeJsonTable(filePath: string, rows: unknown[]): void {
-  writeFileSync(filePath, `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`);
-  console.log(`${filePath}: ${rows.length} rows`);
-}
 
 const updatedLines = updateLines(readPackageLines());
 const stations = buildStations(updatedLines);

@@ -3,7 +3,7 @@
 import type { Coordinate } from '@contracts/common';
 import { PointIndex } from '@server/geo/PointIndex';
 import { loadStations } from '@server/rail/stations';
-import type { ServiceTime } from '@server/travel/japanTime';
+import type { ServiceTime } from '@server/travel/serviceTime';
 import { sumMinutes } from '@server/travel/legs';
 import { findDrivingRoute } from '@server/travel/road/driving';
 import { loadRoadNetwork } from '@server/travel/road/roadNetwork';

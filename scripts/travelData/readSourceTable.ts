@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { z } from 'zod';
-import { readCsvTable } from '@server/travel/readCsvTable';
+import { readCsvTable } from '@server/text/readCsvTable';
 
 export const namedPointSchema = z.object({
   name: z.string(),

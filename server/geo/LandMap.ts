@@ -9,7 +9,7 @@ import { PolygonIndex } from './PolygonIndex';
 /** A closed ring of [lon, lat] positions around one island. */
 export type Coastline = number[][];
 
-export interface LandPoint extends Coordinate {
+interface LandPoint extends Coordinate {
   islandIndex: number;
 }
 

@@ -6,6 +6,7 @@ import { planDrive } from './road/driving';
 import { planWalk } from './road/walking';
 import { getLineDelayMin, type Traffic } from './traffic/traffic';
 import { planTransit } from './transit/planTransit';
+import type { RailQuery } from './transit/RailSearch';
 import type { TravelNetworks } from './travelNetworks';
 import type { Trip } from './trip';
 
@@ -41,16 +42,11 @@ function planTrip(
     case 'car':
       return planDrive(networks.road, trip, traffic?.congestion ?? []);
     case 'transit':
-      return planTransit(
-        networks,
-        trip,
-        traffic &&
-          ((platform, remainingMin) =>
-            getLineDelayMin(
-              traffic,
-              platform,
-              trip.arrivalAt - remainingMin * millisecondsInMinute,
-            )),
-      );
+      return planTransit(networks, trip, traffic && createDelayLookup(traffic, trip.arrivalAt));
   }
+}
+
+function createDelayLookup(traffic: Traffic, arrivalAt: number): RailQuery['getDelayMin'] {
+  return (platform, remainingMin) =>
+    getLineDelayMin(traffic, platform, arrivalAt - remainingMin * millisecondsInMinute);
 }

@@ -3,7 +3,7 @@ import type { Coordinate } from '@contracts/common';
 import type { TravelLeg } from '@contracts/travel';
 import { calculateDistanceKm } from '@server/geo/distance';
 import { interpolateCurve, interpolateValue, type Curve } from '@server/geo/interpolation';
-import { getServiceTime, type DayType, type ServiceTime } from '@server/travel/japanTime';
+import { getServiceTime, type DayType, type ServiceTime } from '@server/travel/serviceTime';
 import { calculateCongestionFactor, type Congestion } from '@server/travel/traffic/traffic';
 import type { Trip } from '@server/travel/trip';
 import type { RoadNetwork } from './roadNetwork';

@@ -84,20 +84,20 @@ export function findRoadRoute(
   return best && listSegments(best);
 }
 
-/** Returns the `component` of the roads at `place`, or undefined at sea. */
+/** Returns the `component` of the roads at `point`, or undefined at sea. */
 export function findRoadComponent(
   { ordinaryNodeIndex, landMap }: RoadNetwork,
-  place: Coordinate,
+  point: Coordinate,
 ): number | undefined {
   return ordinaryNodeIndex
-    .findNearest(place, ENTRY_NODE_LIMITS)
-    .find((node) => landMap.isOverLand(place, node))?.component;
+    .findNearest(point, ENTRY_NODE_LIMITS)
+    .find((node) => landMap.isOverLand(point, node))?.component;
 }
 
-function findEntryNodes(network: RoadNetwork, place: Coordinate): RoadNode[] {
+function findEntryNodes(network: RoadNetwork, point: Coordinate): RoadNode[] {
   return network.ordinaryNodeIndex
-    .findNearest(place, ENTRY_NODE_LIMITS)
-    .filter((node) => network.landMap.isOverLand(place, node));
+    .findNearest(point, ENTRY_NODE_LIMITS)
+    .filter((node) => network.landMap.isOverLand(point, node));
 }
 
 function relaxEdges(

@@ -1,4 +1,5 @@
 import type { Coordinate } from '@contracts/common';
+import { calculateMean } from '@server/calculateMean';
 import { calculateDistanceKm } from '@server/geo/distance';
 import { sampleSegment } from '@server/geo/interpolation';
 import type { Platform } from '@server/travel/transit/types';
@@ -12,7 +13,7 @@ interface Period {
 }
 
 export type Congestion = TrafficReport['congestion'][number] & Period;
-export type LineDelay = TrafficReport['lineDelays'][number] & Period;
+type LineDelay = TrafficReport['lineDelays'][number] & Period;
 
 /** The imported reports of all sources, prepared for lookups. */
 export interface Traffic {
@@ -80,5 +81,5 @@ export function calculateCongestionFactor(
       ...nearbyEntries.map((entry) => (isInArea(entry.area, point) ? entry.travelTimeFactor : 1)),
     ),
   );
-  return factors.reduce((total, factor) => total + factor) / factors.length;
+  return calculateMean(factors);
 }

@@ -2,7 +2,7 @@ import { minutesInHour } from 'date-fns/constants';
 import type { Coordinate } from '@contracts/common';
 import { calculateDistanceKm } from '@server/geo/distance';
 import { interpolateValue } from '@server/geo/interpolation';
-import type { ServiceTime } from '@server/travel/japanTime';
+import type { ServiceTime } from '@server/travel/serviceTime';
 import { SearchFrontier } from '@server/travel/SearchFrontier';
 import type { Alighting, RailJourney, Ride } from './journey';
 import {
@@ -112,8 +112,8 @@ export class RailSearch {
 
   private addAlighting(platform: Platform, alighting: Alighting): void {
     const { ordinary, surcharge } = this.alightingCosts;
-    const isBestOrdinary = lowerCost(ordinary, platform, alighting.cost);
-    const isBestSurcharge = lowerCost(surcharge, platform, alighting.surchargeCost);
+    const isBestOrdinary = relaxCost(ordinary, platform, alighting.cost);
+    const isBestSurcharge = relaxCost(surcharge, platform, alighting.surchargeCost);
     if (!isBestOrdinary && !isBestSurcharge) return;
     const { dayType, minute } = this.query.arrival;
     const level = getServiceLevel(dayType, minute - alighting.remainingMin);
@@ -214,15 +214,15 @@ function calculateMinAccessCost({ origin, originAccess }: RailQuery): number {
   );
 }
 
-function isInMetropolitanRange(platform: Platform, place: Coordinate): boolean {
+function isInMetropolitanRange(platform: Platform, point: Coordinate): boolean {
   return (
-    Math.abs(platform.lat - place.lat) < METROPOLITAN_RANGE_DEG &&
-    Math.abs(platform.lon - place.lon) < METROPOLITAN_RANGE_DEG
+    Math.abs(platform.lat - point.lat) < METROPOLITAN_RANGE_DEG &&
+    Math.abs(platform.lon - point.lon) < METROPOLITAN_RANGE_DEG
   );
 }
 
 /** Stores `cost` and returns true if it is below the known cost of `platform`. */
-function lowerCost(costs: Float64Array, platform: Platform, cost: number): boolean {
+function relaxCost(costs: Float64Array, platform: Platform, cost: number): boolean {
   if (cost >= costs[platform.index]) return false;
   costs[platform.index] = cost;
   return true;

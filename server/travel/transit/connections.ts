@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { z } from 'zod';
 import { coordinateSchema } from '@contracts/common';
 import type { Line } from '@server/rail/lines';
-import { readCsvTable } from '@server/travel/readCsvTable';
+import { readCsvTable } from '@server/text/readCsvTable';
 import { headwaysSchema, type SectionTimes } from './serviceTables';
 
 const CONNECTIONS_PATH = join(__dirname, '../../data/rail/connections.csv');
@@ -21,7 +21,7 @@ const connectionSchema = headwaysSchema.extend({
 });
 
 /** A ferry or bus line with two stops. */
-export type Connection = Line & SectionTimes;
+type Connection = Line & SectionTimes;
 
 export function readConnections(): Connection[] {
   return readCsvTable(CONNECTIONS_PATH, connectionSchema).map(({ line, from, to, ...times }) => ({

@@ -1,7 +1,7 @@
 import type { TravelLeg } from '@contracts/travel';
 import { calculateDistanceKm } from '@server/geo/distance';
 import { HttpError } from '@server/http/HttpError';
-import { getServiceTime } from '@server/travel/japanTime';
+import { getServiceTime } from '@server/travel/serviceTime';
 import { sumMinutes } from '@server/travel/legs';
 import { planWalk } from '@server/travel/road/walking';
 import type { TravelNetworks } from '@server/travel/travelNetworks';

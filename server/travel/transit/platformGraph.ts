@@ -1,5 +1,6 @@
 import { calculateDistanceKm } from '@server/geo/distance';
 import type { PointIndex } from '@server/geo/PointIndex';
+import { assignComponents } from '@server/travel/assignComponents';
 import { WALK_MIN_PER_KM } from '@server/travel/road/walking';
 import type { Interchange, Platform } from './types';
 
@@ -17,7 +18,10 @@ export function linkPlatforms(platforms: Platform[], platformIndex: PointIndex<P
       .map((other) => ({ platform: other, minutes: calculateTransferMin(platform, other) }));
     platform.interchange = classifyInterchange(platform);
   }
-  assignComponents(platforms);
+  assignComponents(platforms, (platform) => [
+    ...listPreviousStops(platform),
+    ...platform.transfers.map((transfer) => transfer.platform),
+  ]);
 }
 
 function calculateTransferMin(from: Platform, to: Platform): number {
@@ -52,20 +56,4 @@ function isMetropolitan({ arrivals }: Platform): boolean {
 
 function listPreviousStops({ arrivals }: Platform): Platform[] {
   return arrivals.map(({ service, hopIndex }) => service.hops[hopIndex].from);
-}
-
-function assignComponents(platforms: Platform[]): void {
-  const visited = new Set<Platform>();
-  for (const root of platforms) {
-    const stack = [root];
-    for (let platform = stack.pop(); platform; platform = stack.pop()) {
-      if (visited.has(platform)) continue;
-      visited.add(platform);
-      platform.component = root.index;
-      stack.push(
-        ...listPreviousStops(platform),
-        ...platform.transfers.map((transfer) => transfer.platform),
-      );
-    }
-  }
 }

@@ -1,6 +1,6 @@
 import { minutesInHour } from 'date-fns/constants';
 import { interpolateCurve, type Curve } from '@server/geo/interpolation';
-import type { DayType } from '@server/travel/japanTime';
+import type { DayType } from '@server/travel/serviceTime';
 import type { Hop, Service } from './types';
 
 /** 1 is the weekday morning peak of the service tables, and 0 is their daytime. */
@@ -14,7 +14,7 @@ const WEEKDAY_PEAK_WEIGHT_BY_HOUR: Curve = [
   [19.5, 0.5],
   [21.5, 0],
 ];
-/** Trains thin out towards both ends of the day. */
+/** The frequency falls at the start and the end of the service day. */
 const FREQUENCY_FACTOR_BY_HOUR: Curve = [
   [5, 0.5],
   [7, 1],
@@ -27,7 +27,7 @@ export interface ServiceLevel {
   frequencyFactor: number;
 }
 
-export interface OperatingHours {
+interface OperatingHours {
   firstDepartureMinute: number;
   lastArrivalMinute: number;
 }

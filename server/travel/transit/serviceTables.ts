@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { calculateDistanceKm } from '@server/geo/distance';
 import { interpolateValue } from '@server/geo/interpolation';
 import { getLine, selectStops, type Line } from '@server/rail/lines';
-import { readCsvTable } from '@server/travel/readCsvTable';
+import { readCsvTable } from '@server/text/readCsvTable';
 import type { Fare, Hop, Platform, Service } from './types';
 
 const SERVICE_DIRECTORY = join(__dirname, '../../data/rail/services');

@@ -1,6 +1,6 @@
 import type { Coordinate } from '@contracts/common';
 import { calculateDistanceKm } from '@server/geo/distance';
-import type { ServiceTime } from '@server/travel/japanTime';
+import type { ServiceTime } from '@server/travel/serviceTime';
 import { sumMinutes } from '@server/travel/legs';
 import { findDrivingRoute } from '@server/travel/road/driving';
 import { DETOUR_FACTOR, type RoadNetwork } from '@server/travel/road/roadNetwork';
@@ -56,22 +56,22 @@ export function findBusAccess(
   return createAccess('bus', BUS_WAIT_MIN + sumMinutes(segments) * BUS_TO_CAR_TIME_RATIO);
 }
 
-export interface StationAccess {
+interface StationAccess {
   byPlatform: Map<Platform, Access>;
-  /** How far a traveller would go by bus from or to this place. */
+  /** How far a traveller would go by bus from or to this point. */
   busRadiusKm: number;
 }
 
-/** Finds the platforms at which a journey from or to `place` can join the network. */
+/** Finds the platforms at which a journey from or to `point` can join the network. */
 export function findStationAccess(
   networks: TravelNetworks,
-  place: Coordinate,
+  point: Coordinate,
   arrival: ServiceTime,
 ): StationAccess {
-  const byPlatform = findWalkingAccess(networks, place);
+  const byPlatform = findWalkingAccess(networks, point);
   const busRadiusKm = getBusRadiusKm(byPlatform);
-  for (const busPlatform of findBusPlatforms(networks, place, busRadiusKm)) {
-    const bus = findBusAccess(networks.road, place, busPlatform, arrival);
+  for (const busPlatform of findBusPlatforms(networks, point, busRadiusKm)) {
+    const bus = findBusAccess(networks.road, point, busPlatform, arrival);
     if (!bus) continue;
     const access = createAccess('bus', bus.minutes + STATION_ENTRY_MIN);
     for (const { platform } of busPlatform.transfers) {
@@ -84,14 +84,14 @@ export function findStationAccess(
 
 function findWalkingAccess(
   { rail, road }: TravelNetworks,
-  place: Coordinate,
+  point: Coordinate,
 ): Map<Platform, Access> {
   return new Map(
     rail.platformIndex
-      .findNearest(place, { radiusKm: MAX_WALK_MIN / WALK_MIN_PER_STRAIGHT_KM })
-      .filter((platform) => road.landMap.isOverLand(place, platform))
+      .findNearest(point, { radiusKm: MAX_WALK_MIN / WALK_MIN_PER_STRAIGHT_KM })
+      .filter((platform) => road.landMap.isOverLand(point, platform))
       .map((platform) => {
-        const walkMin = calculateDistanceKm(place, platform) * WALK_MIN_PER_STRAIGHT_KM;
+        const walkMin = calculateDistanceKm(point, platform) * WALK_MIN_PER_STRAIGHT_KM;
         return [platform, createAccess('walk', walkMin + STATION_ENTRY_MIN)];
       }),
   );
@@ -109,16 +109,16 @@ function getBusRadiusKm(walkingAccess: Map<Platform, Access>): number {
 /** Returns the nearest platforms, the nearest with good service, and the nearest pier or bus stop. */
 function findBusPlatforms(
   { rail, road, platformRoadComponents }: TravelNetworks,
-  place: Coordinate,
+  point: Coordinate,
   radiusKm: number,
 ): Set<Platform> {
   if (radiusKm === 0) return new Set();
-  const component = findRoadComponent(road, place);
+  const component = findRoadComponent(road, point);
   const findNearest = (
     maxCount: number,
     isCandidate: (platform: Platform) => boolean,
   ): Platform[] =>
-    rail.platformIndex.findNearest(place, {
+    rail.platformIndex.findNearest(point, {
       maxCount,
       radiusKm,
       filter: (platform) =>

@@ -1,8 +1,7 @@
 import holidayJp from '@holiday-jp/holiday_jp';
 import { millisecondsInDay, millisecondsInHour, minutesInHour } from 'date-fns/constants';
+import { JAPAN_UTC_OFFSET_MS } from '@server/japanTime';
 
-/** Japan has no daylight saving time. */
-const JAPAN_UTC_OFFSET_HOURS = 9;
 const SERVICE_DAY_START_HOUR = 3;
 const WEEKEND_DAYS = [0, 6];
 /** Not public holidays, but offices close and trains run to the holiday timetable. */
@@ -17,8 +16,7 @@ export interface ServiceTime {
 }
 
 export function getServiceTime(timestamp: number): ServiceTime {
-  const shiftedMs =
-    timestamp + (JAPAN_UTC_OFFSET_HOURS - SERVICE_DAY_START_HOUR) * millisecondsInHour;
+  const shiftedMs = timestamp + JAPAN_UTC_OFFSET_MS - SERVICE_DAY_START_HOUR * millisecondsInHour;
   const serviceDate = new Date(Math.floor(shiftedMs / millisecondsInDay) * millisecondsInDay);
   const hour = SERVICE_DAY_START_HOUR + (shiftedMs - serviceDate.getTime()) / millisecondsInHour;
   return { dayType: getDayType(serviceDate), minute: Math.round(hour * minutesInHour) };

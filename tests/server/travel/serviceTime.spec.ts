@@ -1,4 +1,4 @@
-import { getServiceTime } from '@server/travel/japanTime';
+import { getServiceTime } from '@server/travel/serviceTime';
 
 it.each([
   ['a Wednesday', '2027-06-16', 'weekday'],
