@@ -78,7 +78,7 @@ const RECIPES: Recipe[] = [
     label: 'breathing',
     synthesizeSignal: synthesizeBreath,
     durationRangeSec: [0.6, 2.5],
-    clipCount: 10,
+    clipCount: 20,
   },
   {
     label: 'movement',

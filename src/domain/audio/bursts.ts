@@ -4,8 +4,10 @@ import { THRESHOLDS } from './thresholds';
 
 /** A run of audible frames with the short pauses between them: one snore, phrase or rustle. */
 export interface Burst {
-  /** Precedes the first frame if this burst continues one that reached `maxBurstSec`. */
+  /** Precedes the first frame if this burst continues a truncated one. */
   onsetSec: number;
+  /** True when the burst reached `maxBurstSec` before the sound ended. */
+  isTruncated: boolean;
   frames: readonly Frame[];
   pulseFrames: readonly Frame[];
 }
@@ -29,20 +31,20 @@ export function createBurstSegmenter(onBurst: (burst: Burst) => void): BurstSegm
     return frame.isAudible && frame.snrDb >= peakSnrDb - THRESHOLDS.burstRangeDb;
   }
 
-  function buildBurst(): Burst {
+  function buildBurst(isTruncated: boolean): Burst {
     // A later peak can have made the first frames inactive.
     const frames = openFrames
       .slice(openFrames.findIndex(isActive))
       .filter((frame) => frame.startSec <= lastActiveSec);
     if (frames[0].startSec - truncatedAtSec > THRESHOLDS.maxPauseSec) onsetSec = frames[0].startSec;
-    return { onsetSec, frames, pulseFrames: selectPulseFrames(frames) };
+    return { onsetSec, isTruncated, frames, pulseFrames: selectPulseFrames(frames) };
   }
 
   function advanceTime(timeSec: number): void {
     if (openFrames.length === 0) return;
     const hasEnded = timeSec - lastActiveSec > THRESHOLDS.maxPauseSec;
     if (!hasEnded && timeSec - openFrames[0].startSec < THRESHOLDS.maxBurstSec) return;
-    if (peakSnrDb >= THRESHOLDS.minBurstSnrDb) onBurst(buildBurst());
+    if (peakSnrDb >= THRESHOLDS.minBurstSnrDb) onBurst(buildBurst(!hasEnded));
     if (!hasEnded) truncatedAtSec = timeSec;
     openFrames = [];
     peakSnrDb = 0;

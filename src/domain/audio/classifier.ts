@@ -20,9 +20,7 @@ export const NECESSARY_CONDITIONS: Record<ScoreName, (features: Features) => boo
   talk: ({ durationSec, voiceBandShare }) =>
     durationSec > THRESHOLDS.minTalkSec && voiceBandShare >= THRESHOLDS.minTalkVoiceBandShare,
   movement: ({ durationSec, voicedShare }) =>
-    voicedShare <= THRESHOLDS.maxMovementVoicedShare &&
-    durationSec > THRESHOLDS.minMovementSec &&
-    durationSec < THRESHOLDS.maxBurstSec,
+    voicedShare <= THRESHOLDS.maxMovementVoicedShare && durationSec > THRESHOLDS.minMovementSec,
   breath: () => true,
 };
 

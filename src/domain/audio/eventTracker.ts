@@ -27,13 +27,14 @@ export function createEventTracker(onSound: SoundListener): EventTracker {
     if (baseline.isNoiseLevel(span.peakDbfs)) merger.addSpan('noise', span);
   }
 
-  function addBurst({ frames, pulseFrames, onsetSec }: Burst, burstClass: BurstClass): void {
+  function addBurst(burst: Burst, burstClass: BurstClass): void {
+    const { frames, pulseFrames, onsetSec, isTruncated } = burst;
     const span = measureSpan(frames);
     if (burstClass === 'snore' || burstClass === 'breath') lastBreathEndSec = span.endSec;
     if (burstClass === 'snore') return addSnore(measureSpan(pulseFrames));
     if (burstClass === 'talk') return merger.addSpan('talk', span);
-    // The last part of a long hiss can resemble a rustle, but is not a short sound.
-    const isShort = span.endSec - onsetSec <= THRESHOLDS.maxMovementSec;
+    // The start or end of a long hiss can resemble a rustle, but is not a short sound.
+    const isShort = !isTruncated && span.endSec - onsetSec <= THRESHOLDS.maxMovementSec;
     if (burstClass === 'movement' && isShort) {
       return merger.addSpan('movement', { ...span, startSec: onsetSec });
     }

@@ -30,7 +30,7 @@ export const THRESHOLDS = {
   maxPulseRangeDb: 13,
 
   // Snore: three periodic low-frequency bursts within 30 s.
-  minSnoreScore: 1,
+  minSnoreScore: 0.75,
   minSnoreSec: 0.25,
   maxSnoreSec: 4,
   minSnoreLowFrequencyShare: 0.2,
@@ -42,7 +42,7 @@ export const THRESHOLDS = {
   maxSnorePeriodRatio: 2.5,
 
   // Talk: a voice-band burst of more than 1 s.
-  minTalkScore: 1.8,
+  minTalkScore: 2,
   minTalkSec: 1,
   minTalkVoiceBandShare: 0.25,
 

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { normalizeLevel } from '@dev/audio/synthesis';
 import { resampleAudio } from '@scripts/detector/clips';
-import { decodeWav } from '@scripts/detector/decodeWav';
 import { ALARM_SOUND_IDS, AMBIENT_SOUND_IDS, type SoundId } from '~/domain/sound/catalog';
 import {
   buildScene,
@@ -17,6 +16,16 @@ import {
 const QUIET_ROOM = buildScene([], { trailingSec: 20 });
 const loopsByAssetName: Record<string, Float32Array> = {};
 
+const SAMPLE_RATE_OFFSET = 24;
+const WAV_HEADER_BYTES = 44;
+
+/** The assets are plain 16-bit mono; decoding them sample by sample takes 10 s under Jest. */
+function readAsset(assetName: string) {
+  const bytes = readFileSync(`assets/sounds/${assetName}.wav`);
+  const samples = new Int16Array(new Uint8Array(bytes).buffer, WAV_HEADER_BYTES);
+  return { samples, sampleRate: bytes.readUInt32LE(SAMPLE_RATE_OFFSET) };
+}
+
 /** Loops a bundled sound at -40 dBFS, after a start-up latency of 1 s. */
 function buildPlaybackCue(assetName: string, durationSec: number): Cue {
   return {
@@ -25,7 +34,7 @@ function buildPlaybackCue(assetName: string, durationSec: number): Cue {
     levelDbfs: -40,
     synthesizeSound({ sampleRate, levelDbfs }) {
       const loop = (loopsByAssetName[assetName] ??= normalizeLevel(
-        resampleAudio(decodeWav(readFileSync(`assets/sounds/${assetName}.wav`)), sampleRate),
+        resampleAudio(readAsset(assetName), sampleRate),
         levelDbfs,
       ));
       return repeatSignal(loop, durationSec * sampleRate);

@@ -140,6 +140,12 @@ describe('noise', () => {
     expect(detectKinds([AIR_CONDITIONER])).toEqual(['noise']);
   });
 
+  it('does not take a hiss that swells for 20 s for movement', () => {
+    const hiss = { ...RUSTLE, startSec: 40, durationSec: 40, levelDbfs: -20 };
+
+    expect(detectKinds([hiss])).toEqual(['noise']);
+  });
+
   it('ignores the start of a quiet air conditioner', () => {
     expect(detectKinds([{ ...AIR_CONDITIONER, levelDbfs: -52 }])).toEqual([]);
   });

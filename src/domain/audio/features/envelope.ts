@@ -4,6 +4,7 @@ import { findBandIndex, HOP_SEC } from '~/domain/audio/signal/spectrum';
 import {
   computeCorrelation,
   computeMean,
+  computeMedian,
   computeRms,
   computeSum,
   detrendSeries,
@@ -51,6 +52,15 @@ export function measureTemporalCentroid({ frames }: Segment): number {
 export function measureModulationDepth({ frames }: Segment): number {
   const snrsDb = frames.map((frame) => frame.snrDb);
   return log(0.1 + computeRms(subtractSeries(smoothSeries(snrsDb, 1), smoothSeries(snrsDb, 10))));
+}
+
+/** Logarithm of the level's typical wobble near 8 Hz. The median ignores the onset and the end. */
+export function measureUnevenness({ activeFrames }: Segment): number {
+  const snrsDb = smoothSeries(
+    activeFrames.map((frame) => frame.snrDb),
+    1,
+  );
+  return log(0.1 + computeMedian(detrendSeries(snrsDb, 3).map(abs)));
 }
 
 /** Logarithm of the treble's frame-to-frame jitter. Fabric and consonants crackle; breath is even. */

@@ -8,6 +8,7 @@ import {
   measureSustain,
   measureTemporalCentroid,
   measureTrebleJitter,
+  measureUnevenness,
 } from './envelope';
 import { buildSegment, type Segment } from './segment';
 import {
@@ -33,6 +34,7 @@ const FEATURE_FUNCTIONS = {
   lengthDeviation: ({ whole }) => measureBreathLengthDeviation(whole),
   attackDb: ({ whole }) => measureAttackDb(whole),
   modulationDepth: ({ whole }) => measureModulationDepth(whole),
+  unevenness: ({ whole }) => measureUnevenness(whole),
   trebleJitter: ({ whole }) => measureTrebleJitter(whole),
   bassTrebleCorrelation: ({ whole }) => measureBassTrebleCorrelation(whole),
   flux: ({ whole }) => measureFlux(whole),
