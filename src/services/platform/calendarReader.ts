@@ -65,12 +65,11 @@ export function createCalendarReader(): CalendarReader {
     // A native query without an existing calendar ID would return the events of every calendar.
     async listEvents(calendarIds, startAt, endAt) {
       const calendars = await listVisibleCalendars();
-      const eventsByCalendar = await Promise.all(
-        calendars
-          .filter((calendar) => calendarIds.includes(calendar.id))
-          .map((calendar) => listCalendarEvents(calendar, startAt, endAt)),
-      );
-      return eventsByCalendar.flat().sort((first, second) => first.startAt - second.startAt);
+      const events: CalendarEvent[] = [];
+      // Concurrent queries on Android would share a date formatter that is not thread-safe.
+      for (const calendar of calendars.filter(({ id }) => calendarIds.includes(id)))
+        events.push(...(await listCalendarEvents(calendar, startAt, endAt)));
+      return events.sort((first, second) => first.startAt - second.startAt);
     },
   };
 }

@@ -66,6 +66,21 @@ it('queries the selected calendar for the range', async () => {
   expect(listEvents).toHaveBeenCalledWith(['work'], new Date(1000), new Date(2000));
 });
 
+it('queries one calendar at a time', async () => {
+  const calls: string[] = [];
+  jest.mocked(getCalendars).mockResolvedValue([ANDROID_CALENDAR, { id: 'family' }]);
+  jest.mocked(listEvents).mockImplementation(async ([calendarId]) => {
+    calls.push(`start ${calendarId}`);
+    await Promise.resolve();
+    calls.push(`end ${calendarId}`);
+    return [];
+  });
+
+  await createCalendarReader().listEvents(['work', 'family'], 1000, 2000);
+
+  expect(calls).toEqual(['start work', 'end work', 'start family', 'end family']);
+});
+
 it('converts an event', async () => {
   expect(await readEvent({ url: 'https://example.com/room' })).toEqual({
     calendarId: 'work',
