@@ -4,7 +4,10 @@ import { openDatabase, type Database } from '@server/database/openDatabase';
 import { getErrorMessage } from '@server/getErrorMessage';
 import { reportFailure, resolveArgumentPath } from './commandLine';
 
-/** Stores the content of one file and returns a one-line summary; throws on invalid content. */
+/**
+ * Stores the content of one file and returns a one-line summary; throws on invalid content.
+ * Its first statement must be a write, because SQLite does not wait to upgrade a read lock.
+ */
 export type FileImporter = (database: Database, bytes: Buffer) => string;
 
 /**
@@ -26,7 +29,8 @@ export function runImportCommand(importFile: FileImporter): void {
 function importInTransaction(database: Database, filePath: string, importFile: FileImporter): void {
   try {
     const bytes = readFileSync(resolveArgumentPath(filePath));
-    const summary = database.transaction(() => importFile(database, bytes)).immediate();
+    // A deferred transaction locks at its first write, so parsing does not block a running server.
+    const summary = database.transaction(() => importFile(database, bytes)).deferred();
     console.log(`${filePath}: ${summary}`);
   } catch (error) {
     reportFailure(`${filePath}: not imported: ${getErrorMessage(error)}`);

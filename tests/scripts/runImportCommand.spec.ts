@@ -60,6 +60,17 @@ it('continues after a failed file', () => {
   expect(listNumbers()).toEqual([1, 2]);
 });
 
+it('lets a running server write while a file is being parsed', () => {
+  jest.replaceProperty(process, 'argv', ['node', 'importNumbers.ts', 'valid.txt']);
+
+  runImportCommand((connection, bytes) => {
+    database.exec('INSERT INTO numbers VALUES (0)');
+    return importNumbers(connection, bytes);
+  });
+
+  expect(listNumbers()).toEqual([0, 1, 2]);
+});
+
 it('sets the exit code 1 when one file failed', () => {
   runCommand('invalid.txt', 'valid.txt');
 
