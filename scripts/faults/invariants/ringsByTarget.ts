@@ -48,12 +48,13 @@ export function createRingsByTarget(
       isSettled ||= ownSignals.some(({ isAudible }) => isAudible);
       if (isSettled || user.dismissedAlarmIds.has(alarmId)) return;
 
+      const movedTargetAt = targetAt - getAutomaticMoveMs(system, alarmId);
+      if (now >= movedTargetAt) exemption ??= findRingExemption(system, movedTargetAt);
       if (now < targetAt) {
         if (!hasSignal && !system.receivesTicks() && now >= localTargetAt)
           reportFailure(`${alarmId} is late`, 'timeZoneChangedWhileNotRunning');
         return;
       }
-      exemption ??= findRingExemption(system, targetAt - getAutomaticMoveMs(system, alarmId));
       audibleDeadlineMs = Math.min(audibleDeadlineMs, queue.elapsedMs + AUDIBLE_TIMEOUT_MS);
       isSettled = !hasSignal || queue.elapsedMs >= audibleDeadlineMs;
       if (!isSettled) return;
