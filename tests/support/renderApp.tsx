@@ -9,24 +9,34 @@ function TextTimePicker({ label, value, onChange }) {
 
 export const TEST_CONTROLS = { TimePicker: TextTimePicker, SheetTextInput: TextInput };
 
-/** Runs `operation`, then lets React, pending promises and zero-delay timers settle. */
+/** Covers the timers with which React Navigation completes a transition. */
+const SETTLE_DURATION_MS = 100;
+
+afterEach(() => jest.useRealTimers());
+
+/** Runs `operation`, then lets React, pending promises and short timers settle. */
 export async function runAndSettle(operation = () => undefined) {
   await act(async () => {
     await operation();
-    await new Promise((resolve) => setTimeout(resolve));
-    await new Promise((resolve) => setTimeout(resolve));
+    await jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS);
   });
 }
 
+/** From here on timers are fake, so that none updates a component outside `act`. */
+export async function renderAndSettle(element) {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  await render(element);
+  await runAndSettle();
+}
+
 /** Renders the whole app on a runtime from `createTestRuntime`. */
-export async function renderApp(app) {
-  await render(
+export function renderApp(app) {
+  return renderAndSettle(
     <>
       <App runtime={app.runtime} nativeControls={TEST_CONTROLS} />
       <DialogHost dialog={app.dialog} />
     </>,
   );
-  await runAndSettle();
 }
 
 /** A screen that was pushed later comes later in the tree. */

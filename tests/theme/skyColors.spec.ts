@@ -7,11 +7,11 @@ const SKIES = weatherCodeSchema.options.flatMap((weatherCode) =>
   TIMES_OF_DAY.map((timeOfDay) => [weatherCode, timeOfDay]),
 );
 
-test('the contrast helper matches the WCAG ratio of #767676 on white', () => {
+it('the contrast helper matches the WCAG ratio of #767676 on white', () => {
   expect(calculateContrastRatio('#767676', '#FFFFFF')).toBeCloseTo(4.54);
 });
 
-test.each(SKIES)('text keeps 4.5:1 on every colour of the %s %s sky', (weatherCode, timeOfDay) => {
+it.each(SKIES)('text keeps 4.5:1 on every colour of the %s %s sky', (weatherCode, timeOfDay) => {
   const { gradient, cloud, ridges, town = ridges[2] } = SKY_COLORS[weatherCode][timeOfDay];
   const { textColor } = getSkyForeground(weatherCode, timeOfDay);
 
@@ -22,7 +22,7 @@ test.each(SKIES)('text keeps 4.5:1 on every colour of the %s %s sky', (weatherCo
   expect(lowContrastColors).toEqual([]);
 });
 
-test('each of the 20 skies has its own gradient', () => {
+it('each of the 20 skies has its own gradient', () => {
   const gradients = SKIES.map(([weatherCode, timeOfDay]) =>
     SKY_COLORS[weatherCode][timeOfDay].gradient.join(),
   );
@@ -30,6 +30,6 @@ test('each of the 20 skies has its own gradient', () => {
   expect(new Set(gradients).size).toBe(20);
 });
 
-test('a storm is a dark sky even in the daytime', () => {
+it('a storm is a dark sky even in the daytime', () => {
   expect(getSkyForeground('storm', 'day')).toEqual({ textColor: '#FFFFFF', isDark: true });
 });

@@ -12,7 +12,7 @@ function getNativeProps(type) {
   return screen.container.queryAll((node) => node.type === type).map((node) => node.props);
 }
 
-test.each([
+it.each([
   ...AMBIENT_SOUND_IDS.map((soundId) => [soundId, <SoundArtwork soundId={soundId} />]),
   ...['wake', 'report', 'departure'].map((panel) => [
     panel,
@@ -28,7 +28,7 @@ test.each([
   expect(paths.filter((path) => !VALID_PATH.test(path))).toEqual([]);
 });
 
-test('two copies of a picture share no gradient ID', async () => {
+it('two copies of a picture share no gradient ID', async () => {
   await render(
     <>
       <SoundArtwork soundId="waves" />

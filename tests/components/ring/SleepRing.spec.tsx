@@ -34,37 +34,37 @@ function getStarOpacities() {
     .map((star) => star.props.jestAnimatedProps.value.opacity);
 }
 
-test('the arc fills to the progress', async () => {
+it('the arc fills to the progress', async () => {
   await renderRing({ progress: 0.75 });
 
   expect(getFilledFraction()).toBeCloseTo(0.75);
 });
 
-test('sleep beyond the goal fills the ring once', async () => {
+it('sleep beyond the goal fills the ring once', async () => {
   await renderRing({ progress: 1.2 });
 
   expect(getFilledFraction()).toBe(1);
 });
 
-test.each([null, 0])('a progress of %p draws no arc', async (progress) => {
+it.each([null, 0])('a progress of %p draws no arc', async (progress) => {
   await renderRing({ progress });
 
   expect(screen.queryByTestId('ring-arc', HIDDEN)).toBeNull();
 });
 
-test('every earned star is solid after the fill', async () => {
+it('every earned star is solid after the fill', async () => {
   await renderRing({ progress: 0.35, starCount: 3 });
 
   expect(getStarOpacities()).toEqual([1, 1, 1]);
 });
 
-test('the stars appear in turn', async () => {
+it('the stars appear in turn', async () => {
   await renderRing({ progress: 0.35, starCount: 3, elapsedMs: 170 });
 
   expect(getStarOpacities()).toEqual([1, expect.any(Number), 0]);
 });
 
-test('screen readers reach the content of the ring', async () => {
+it('screen readers reach the content of the ring', async () => {
   await renderRing({ progress: 0.75 });
 
   expect(screen.getByText('6時間')).toBeOnTheScreen();

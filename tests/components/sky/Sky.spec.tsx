@@ -25,13 +25,13 @@ function getPlayStates() {
   ];
 }
 
-test('an active sky plays every layer', async () => {
+it('an active sky plays every layer', async () => {
   await renderSky();
 
   expect(getPlayStates()).toEqual(['running']);
 });
 
-test.each(['clear', 'snow', 'storm'])(
+it.each(['clear', 'snow', 'storm'])(
   'an inactive %s sky pauses every layer',
   async (weatherCode) => {
     await renderSky({ weatherCode, isActive: false });
@@ -40,13 +40,13 @@ test.each(['clear', 'snow', 'storm'])(
   },
 );
 
-test('Reduce Motion pauses every layer', async () => {
+it('Reduce Motion pauses every layer', async () => {
   await renderSky({ isMotionReduced: true });
 
   expect(getPlayStates()).toEqual(['paused']);
 });
 
-test.each(['clear', 'cloud', 'rain', 'snow', 'storm'])(
+it.each(['clear', 'cloud', 'rain', 'snow', 'storm'])(
   'a %s morning has a moon',
   async (weatherCode) => {
     await renderSky({ weatherCode, timeOfDay: 'morning' });
@@ -55,13 +55,13 @@ test.each(['clear', 'cloud', 'rain', 'snow', 'storm'])(
   },
 );
 
-test('a header has no lake', async () => {
+it('a header has no lake', async () => {
   await renderSky();
 
   expect(screen.queryByTestId('lake', HIDDEN)).toBeNull();
 });
 
-test('a full-screen sky has a lake', async () => {
+it('a full-screen sky has a lake', async () => {
   await renderSky();
 
   await resizeSky(390, 844);
@@ -69,7 +69,7 @@ test('a full-screen sky has a lake', async () => {
   expect(screen.getByTestId('lake', HIDDEN)).toBeOnTheScreen();
 });
 
-test('an empty layout leaves the scene unchanged', async () => {
+it('an empty layout leaves the scene unchanged', async () => {
   await renderSky({ timeOfDay: 'morning' });
   const moonPath = screen.getByTestId('moon', HIDDEN).props.d;
 
@@ -78,7 +78,7 @@ test('an empty layout leaves the scene unchanged', async () => {
   expect(screen.getByTestId('moon', HIDDEN).props.d).toBe(moonPath);
 });
 
-test('the sky is hidden from screen readers', async () => {
+it('the sky is hidden from screen readers', async () => {
   await renderSky();
 
   expect(screen.queryByTestId('sky')).toBeNull();

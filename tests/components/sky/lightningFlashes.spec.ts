@@ -1,6 +1,6 @@
 import { FLASH_KEYFRAMES, LIGHTNING_LOOP_MS } from '~/components/sky/lightningFlashes';
 
-test('lightning flashes at most twice in any second, also across the end of the loop', () => {
+it('lightning flashes at most twice in any second, also across the end of the loop', () => {
   const peaksMs = Object.entries(FLASH_KEYFRAMES)
     .filter(([, { opacity }]) => opacity > 0)
     .map(([selector]) => (parseFloat(selector) / 100) * LIGHTNING_LOOP_MS)

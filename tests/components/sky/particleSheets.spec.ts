@@ -7,7 +7,7 @@ function listVisiblePositions(positions) {
     .sort();
 }
 
-test('the last frame of a fall shows the same particles as the first', () => {
+it('the last frame of a fall shows the same particles as the first', () => {
   const positions = scatterParticles({ spacing: 40, slant: 0.25 }, 460, 620);
   const fallenPositions = positions.map(({ x, y }) => ({
     x: x - 0.25 * PATTERN_HEIGHT,
@@ -17,7 +17,7 @@ test('the last frame of a fall shows the same particles as the first', () => {
   expect(listVisiblePositions(fallenPositions)).toEqual(listVisiblePositions(positions));
 });
 
-test('slanted rain reaches the bottom right corner of a tall sky', () => {
+it('slanted rain reaches the bottom right corner of a tall sky', () => {
   const positions = scatterParticles({ spacing: 20, slant: 0.3 }, 400, 1100);
 
   expect(positions.some(({ x, y }) => x > 350 && x < 400 && y > 1050)).toBe(true);

@@ -12,24 +12,24 @@ const SCREEN_SIZES = [
   [1180, 820],
 ];
 
-test.each([...HEADER_SIZES, ...SCREEN_SIZES])(
+it.each([...HEADER_SIZES, ...SCREEN_SIZES])(
   'a sky of %i by %i keeps the moon in its right fifth',
   (width, height) => {
     expect(calculateSkyLayout(width, height).celestialCenter.x / width).toBeGreaterThan(0.8);
   },
 );
 
-test.each(HEADER_SIZES)('a header of %i by %i keeps the moon below its button', (width, height) => {
+it.each(HEADER_SIZES)('a header of %i by %i keeps the moon below its button', (width, height) => {
   expect(calculateSkyLayout(width, height).celestialCenter.y).toBeGreaterThan(110);
 });
 
-test.each(SCREEN_SIZES)(
+it.each(SCREEN_SIZES)(
   'a screen of %i by %i keeps the horizon above its lowest third',
   (width, height) => {
     expect(calculateSkyLayout(width, height).horizonY / height).toBeLessThan(0.66);
   },
 );
 
-test.each(SCREEN_SIZES)('a screen of %i by %i keeps the moon above its text', (width, height) => {
+it.each(SCREEN_SIZES)('a screen of %i by %i keeps the moon above its text', (width, height) => {
   expect(calculateSkyLayout(width, height).celestialCenter.y / height).toBeLessThan(0.15);
 });
