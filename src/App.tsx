@@ -11,6 +11,7 @@ import { RuntimeContext } from '~/hooks/useRuntime';
 import { AppShell } from '~/navigation/AppShell';
 import { RenderErrorScreen } from '~/screens/RenderErrorScreen';
 import { UpdateRequiredScreen } from '~/screens/UpdateRequiredScreen';
+import { ThemeProvider } from '~/theme/ThemeProvider';
 import { FONT_ASSETS } from '~/theme/typography';
 import type { AppRuntime } from './runtime';
 
@@ -45,9 +46,11 @@ export function App({ runtime, nativeControls }: AppProps): ReactNode {
         <QueryClientProvider client={queryClient}>
           <RuntimeContext value={runtime}>
             <NativeControlsContext value={nativeControls}>
-              <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-                {runtime ? <AppShell /> : <UpdateRequiredScreen />}
-              </ErrorBoundary>
+              <ThemeProvider>
+                <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+                  {runtime ? <AppShell /> : <UpdateRequiredScreen />}
+                </ErrorBoundary>
+              </ThemeProvider>
             </NativeControlsContext>
           </RuntimeContext>
         </QueryClientProvider>

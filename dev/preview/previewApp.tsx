@@ -11,6 +11,7 @@ import type { NativeControls } from '~/components/controls/nativeControls';
 import { createAppRuntime } from '~/runtime';
 import { createApiClient } from '~/services/api/apiClient';
 import { createKeyValueStorage } from '~/services/platform/keyValueStorage';
+import { ThemeProvider } from '~/theme/ThemeProvider';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { ClockDriver } from './ClockDriver';
 import { DialogHost } from './DialogHost';
@@ -44,7 +45,7 @@ export function startApp(): void {
 
   driver?.startRealTime();
   registerRootComponent(() => (
-    <>
+    <ThemeProvider>
       <App runtime={runtime} nativeControls={BROWSER_CONTROLS} />
       <DialogHost dialog={devices.dialog} />
       {driver && (
@@ -55,6 +56,6 @@ export function startApp(): void {
           ]}
         />
       )}
-    </>
+    </ThemeProvider>
   ));
 }

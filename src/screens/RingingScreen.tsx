@@ -20,11 +20,11 @@ import { useAppState } from '~/hooks/useRuntime';
 import { SESSION_TEXT } from '~/locale/session';
 import { FLEX } from '~/theme/flexStyles';
 import { SPACE } from '~/theme/tokens';
-import { ColorOverrideContext } from '~/theme/useColors';
+import { ColorsContext } from '~/theme/useColors';
 
 export function RingingScreen({ session }: { session: SleepSession }): ReactNode {
   const { scene, contentColors, statusBarStyle } = useCurrentSky();
-  const { isShort } = useLayout();
+  const { isShort, isLandscapePhone } = useLayout();
   const isForeground = useAppState((state) => state.isForeground);
   const label = useAppState(({ alarms }) => getRingSettings(session, alarms).label);
   const move = session.occurrences.map(describeMove).at(-1);
@@ -36,31 +36,37 @@ export function RingingScreen({ session }: { session: SleepSession }): ReactNode
       <ErrorBoundary fallback={null}>
         <Sky {...scene} isActive={isForeground} />
       </ErrorBoundary>
-      <SafeAreaView style={FLEX.fill}>
-        <ScrollView contentContainerStyle={[styles.content, isShort && styles.belowMoon]}>
-          <ColorOverrideContext value={contentColors}>
+      <SafeAreaView style={[FLEX.fill, isLandscapePhone && styles.sideBySide]}>
+        <ScrollView
+          style={FLEX.fill}
+          contentContainerStyle={[styles.content, isShort && !isLandscapePhone && styles.belowMoon]}
+        >
+          <ColorsContext value={contentColors}>
             <AppText role="heading" variant="title" isCentered>
               {label || SESSION_TEXT.greeting}
             </AppText>
             <CurrentTimeText />
             <HomeWeather />
-          </ColorOverrideContext>
+          </ColorsContext>
           {move ? (
             <Row>
               <Badge tone="warning" icon="clock" label={move} variant="label" />
             </Row>
           ) : null}
         </ScrollView>
-        <Footer>
-          <SnoozeButton />
-          <StopButton />
-        </Footer>
+        <View style={isLandscapePhone && FLEX.centerContent}>
+          <Footer>
+            <SnoozeButton />
+            <StopButton />
+          </Footer>
+        </View>
       </SafeAreaView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
   belowMoon: { justifyContent: 'flex-end' },
   content: {
     flexGrow: 1,

@@ -10,7 +10,7 @@ import { SessionStatus } from '~/features/session/SessionStatus';
 import { StopButton } from '~/features/session/StopButton';
 import { useAppState } from '~/hooks/useRuntime';
 import { BEDSIDE_COLORS } from '~/theme/colors';
-import { ColorOverrideContext } from '~/theme/useColors';
+import { ColorsContext } from '~/theme/useColors';
 
 /** The nearly black screen of a session that records or is snoozed. */
 export function SleepSessionScreen({ session }: { session: SleepSession }): ReactNode {
@@ -20,7 +20,7 @@ export function SleepSessionScreen({ session }: { session: SleepSession }): Reac
   const occurrence = findFollowedOccurrence(alarms, session.startedAt, timeZone);
 
   return (
-    <ColorOverrideContext value={BEDSIDE_COLORS}>
+    <ColorsContext value={BEDSIDE_COLORS}>
       <StatusBar hidden style="light" />
       <ScreenFrame>
         {areControlsOpen ? (
@@ -41,6 +41,6 @@ export function SleepSessionScreen({ session }: { session: SleepSession }): Reac
           </>
         )}
       </ScreenFrame>
-    </ColorOverrideContext>
+    </ColorsContext>
   );
 }

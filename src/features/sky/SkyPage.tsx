@@ -11,10 +11,11 @@ import { useAppState } from '~/hooks/useRuntime';
 import { createStyleHook } from '~/theme/createStyleHook';
 import { FLEX } from '~/theme/flexStyles';
 import { RADIUS, SPACE } from '~/theme/tokens';
-import { ColorOverrideContext } from '~/theme/useColors';
+import { ColorsContext } from '~/theme/useColors';
 import { useCurrentSky } from './useCurrentSky';
 
 const MIN_HEADER_HEIGHT = 190;
+const LANDSCAPE_HEADER_HEIGHT = 100;
 /** Home's cards, button and tab bar need this height; the sky takes the rest of the window. */
 const RESERVED_HEIGHT = { oneColumn: 560, twoColumns: 510 };
 
@@ -29,14 +30,16 @@ export function SkyPage({ fixedTimeOfDay, header, children }: SkyPageProps): Rea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
-  const { contentStyle, isTwoColumn } = useLayout();
+  const { contentStyle, isTwoColumn, isLandscapePhone } = useLayout();
   const { scene, contentColors, statusBarStyle } = useCurrentSky(fixedTimeOfDay);
   const isFocused = useIsFocused();
   const isVisible = useAppState(
     ({ isForeground, session }) => isFocused && isForeground && !session,
   );
   const reservedHeight = isTwoColumn ? RESERVED_HEIGHT.twoColumns : RESERVED_HEIGHT.oneColumn;
-  const minHeight = Math.max(MIN_HEADER_HEIGHT, safeHeight - reservedHeight);
+  const minHeight = isLandscapePhone
+    ? LANDSCAPE_HEADER_HEIGHT
+    : Math.max(MIN_HEADER_HEIGHT, safeHeight - reservedHeight);
   const [headerHeight, setHeaderHeight] = useState(minHeight);
 
   return (
@@ -54,7 +57,7 @@ export function SkyPage({ fixedTimeOfDay, header, children }: SkyPageProps): Rea
           onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
           style={[contentStyle, styles.header, { minHeight }]}
         >
-          <ColorOverrideContext value={contentColors}>{header}</ColorOverrideContext>
+          <ColorsContext value={contentColors}>{header}</ColorsContext>
         </View>
         <View style={styles.panel}>
           <Column style={contentStyle}>{children}</Column>
