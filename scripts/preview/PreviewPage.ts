@@ -68,9 +68,15 @@ export class PreviewPage {
     });
   }
 
+  async acceptNotice(): Promise<void> {
+    await this.tapControl('内容を確認しました', 'switch');
+    await this.tapControl('同意して続ける');
+  }
+
   async completeOnboarding(): Promise<void> {
-    for (const label of ['次へ', '次へ', '次へ', '同意して続ける', ...PERMISSION_LABELS])
-      await this.tapControl(label);
+    for (const label of ['次へ', '次へ', '次へ']) await this.tapControl(label);
+    await this.acceptNotice();
+    for (const label of PERMISSION_LABELS) await this.tapControl(label);
   }
 
   async requestSignInCode(): Promise<void> {

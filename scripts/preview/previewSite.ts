@@ -8,7 +8,7 @@ import { runExpo } from '@scripts/runExpo';
 
 const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
 
-export interface PreviewSite {
+interface PreviewSite {
   url: string;
   close(): Promise<void>;
 }

@@ -7,20 +7,18 @@ export async function tourFirstLaunch(
   app: PreviewPage,
   captureScreen: CaptureScreen,
 ): Promise<void> {
-  for (const label of [
-    '次へ',
-    '次へ',
-    '次へ',
-    '同意して続ける',
-    'あとで',
-    'あとで',
-    'あとで',
-    'あとで',
-  ]) {
-    await app.getControl(label).waitFor();
-    await captureScreen('onboarding');
-    await app.tapControl(label);
+  async function captureOnboardingSteps(label: string, stepCount: number): Promise<void> {
+    for (let index = 0; index < stepCount; index++) {
+      await app.getControl(label).waitFor();
+      await captureScreen('onboarding');
+      await app.tapControl(label);
+    }
   }
+
+  await captureOnboardingSteps('次へ', 3);
+  await captureScreen('onboarding-notice');
+  await app.acceptNotice();
+  await captureOnboardingSteps('あとで', 4);
   await captureScreen('home-empty');
   await app.tapControl('レポート', 'tab');
   await captureScreen('reports-empty');

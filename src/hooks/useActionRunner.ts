@@ -1,10 +1,11 @@
+import { useRef } from 'react';
 import { COMMON_TEXT } from '~/locale/common';
 import { ERROR_TEXT } from '~/locale/errors';
 import { ApiError } from '~/services/api/ApiError';
 import { StorageError } from '~/state/recordStore';
 import { useRuntime } from './useRuntime';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
@@ -20,15 +21,28 @@ function describeError(error: unknown): { title: string; message: string } {
 
 /** Returns a function that runs a user's action and explains its failure in a dialog. */
 export function useActionRunner(): RunAction {
-  const { dialog, logError } = useRuntime().services;
+  const { services, store } = useRuntime();
+  const { dialog, logError } = services;
+  const isConfirmingRef = useRef(false);
 
-  function askForConfirmation({
+  /** A phone would queue a second dialog for a double tap, and then run the action twice. */
+  async function askForConfirmation({
     title,
     message,
     confirmLabel,
-  }: Confirmation): Promise<true | null> {
-    const choices = [{ label: confirmLabel, value: true as const, isDestructive: true }];
-    return dialog.showDialog({ title, message, choices, dismissLabel: COMMON_TEXT.cancel });
+  }: Confirmation): Promise<boolean> {
+    if (isConfirmingRef.current) return false;
+    isConfirmingRef.current = true;
+    const choices = [{ label: confirmLabel, value: true, isDestructive: true }];
+    const choice = await dialog.showDialog({
+      title,
+      message,
+      choices,
+      dismissLabel: COMMON_TEXT.cancel,
+    });
+    isConfirmingRef.current = false;
+    // A system dialog stays above a ring, where a tap that aims at Snooze must delete nothing.
+    return choice !== null && store.getState().session?.state !== 'ringing';
   }
 
   return async (action, confirmation) => {

@@ -25,7 +25,7 @@ export const ACCOUNT_TEXT = {
   resent: '新しいコードを送りました。',
   changeEmail: 'メールアドレスを変更',
   wrongCode: 'コードが違うか、有効期限が切れています。',
-  rateLimited: '操作が続いたため、受け付けを止めています。しばらくしてからお試しください。',
+  rateLimited: '回数の上限に達しました。しばらくしてからお試しください。',
   mailUnavailable: 'メールを送れませんでした。しばらくしてからお試しください。',
   signOut: 'ログアウト',
   signOutConfirmation: {

@@ -1,4 +1,5 @@
 import type { DelayReason } from '~/domain/alarm/alarm';
+import { quoteTitle } from './format';
 
 const DELAY_REASON_NAMES: Record<DelayReason, string> = {
   rain: '雨の予報',
@@ -13,8 +14,10 @@ export const ALARM_TEXT = {
   next: '次のアラーム',
   none: 'アラームなし',
   noneHint: '起きたい時刻を決めましょう。',
+  allOffHint: 'すべてオフになっています。',
   add: 'アラームを追加',
   edit: 'アラームを編集',
+  shortLabels: { add: '追加', edit: '編集', showAll: '一覧を見る' },
   delete: 'アラームを削除',
   deleteConfirmation: {
     title: 'このアラームを削除しますか？',
@@ -56,7 +59,7 @@ export const ALARM_TEXT = {
     `夜のうちに雪や渋滞がわかり、出発に間に合わないときは、最大${maxMin}分早く鳴らします`,
   tooLateTitle: 'このアラームでは間に合いません',
   tooLateMessage: (title: string, leaveBy: string, preparation: string): string =>
-    `「${title}」は ${leaveBy} までに出発です。支度の${preparation}がとれません。`,
+    `${quoteTitle(title)}には ${leaveBy} までに出発する必要があり、支度の${preparation}がとれません。`,
   moveOnce: (time: string): string => `今回だけ ${time} に早める`,
   missedTitle: (time: string): string => `${time} のアラームに応答がありませんでした`,
   missedMessage: 'くり返し鳴らしたあと、自動で止めました。',

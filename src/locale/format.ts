@@ -4,6 +4,8 @@ import { type CurrentTime, getLocalDate, getToday, getWallTime } from '~/domain/
 
 export const WEEKDAY_NAMES = ['日', '月', '火', '水', '木', '金', '土'];
 
+const MAX_QUOTED_TITLE_LENGTH = 24;
+
 const REPEAT_NAMES: Record<string, string> = {
   '': '1回のみ',
   '0123456': '毎日',
@@ -56,9 +58,13 @@ export function formatDayAndTime(at: number, time: CurrentTime): string {
   return `${formatRelativeDay(at, time)} ${getWallTime(at, time.timeZone)}`;
 }
 
+export function formatMonthDayAndTime(at: number, timeZone: string): string {
+  return `${formatMonthDay(getLocalDate(at, timeZone))} ${getWallTime(at, timeZone)}`;
+}
+
 export function formatFullDateTime(at: number, timeZone: string): string {
-  const date = getLocalDate(at, timeZone);
-  return `${date.slice(0, 4)}年${formatMonthDay(date)} ${getWallTime(at, timeZone)}`;
+  const [year] = getLocalDate(at, timeZone).split('-');
+  return `${year}年${formatMonthDayAndTime(at, timeZone)}`;
 }
 
 export function formatRepeatDays(repeatDays: readonly number[]): string {
@@ -76,6 +82,13 @@ export function formatLevel(levelDb: number): string {
 
 export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
+}
+
+/** Shortens a long title, so that the sentence around it stays readable. */
+export function quoteTitle(title: string): string {
+  const characters = [...title];
+  const ellipsis = characters.length > MAX_QUOTED_TITLE_LENGTH ? '…' : '';
+  return `「${characters.slice(0, MAX_QUOTED_TITLE_LENGTH).join('')}${ellipsis}」`;
 }
 
 /** Joins the parts that are present with a middle dot. */

@@ -7,12 +7,8 @@ export const HOME_TEXT = {
   temperature: (temperatureC: number): string => `${Math.round(temperatureC)}℃`,
   precipitation: (percent: number): string => `降水確率 ${percent}%`,
   nextDeparture: '次の出発',
-  noDeparture: {
-    title: '出発の予定はありません',
-    message: 'カレンダーや通勤を登録すると、家を出る時刻がわかります。',
-  },
-  unresolvedDeparture: {
-    title: '出発時刻が決まっていない予定があります',
-    message: '予定を開いて、場所や自宅を確認してください。',
-  },
+  noDeparture: '出発の予定はありません',
+  noTrips: '明日まで、出かける予定は入っていません。',
+  noTripSource: 'カレンダーや通勤を登録すると、家を出る時刻がわかります。',
+  unresolvedDeparture: '出発時刻が未定の予定があります',
 };

@@ -15,6 +15,7 @@ export const ONBOARDING_TEXT = {
   },
   noticeTitle: 'ご利用の前に',
   next: '次へ',
+  confirmNotice: '内容を確認しました',
   accept: '同意して続ける',
   skip: 'あとで',
   progress: (stepNumber: number, stepCount: number): string =>

@@ -7,7 +7,7 @@ export const PERMISSION_TEXT = {
       '寝返りやいびきの音から、起きやすい頃合いを見つけます。音は端末の中だけで調べ、サーバーには送りません。',
     allow: 'マイクを許可',
     missingTitle: 'マイクが許可されていません',
-    missingMessage: 'アラームだけが動き、レポートは作られません。',
+    missingMessage: 'アラームは使えますが、レポートは作られません。',
   },
   notifications: {
     title: '通知でも起こします',

@@ -40,8 +40,8 @@ export const PLACE_TEXT = {
   ownTravelMin: '自宅からの所要時間（分）',
   ownTravelPlaceholder: '例：45',
   ownTravelHint:
-    '所要時間か場所の、どちらかを登録してください。所要時間を入れると、計算した目安の代わりに使います。ログインは要りません。',
-  invalidOwnTravel: (maxMin: number): string => `1〜${maxMin}の分数で入力してください。`,
+    '所要時間か場所の、どちらかを登録してください。所要時間を入れると、計算した目安の代わりに使います。この場合、ログインは不要です。',
+  invalidOwnTravel: (maxMin: number): string => `1〜${maxMin}の数字で入力してください。`,
   fromHome: (duration: string): string => `自宅から${duration}`,
   commute: '通勤・通学',
   commuteHint: 'カレンダーにない毎日の移動にも、出発時刻を表示します。',

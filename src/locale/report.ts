@@ -44,6 +44,10 @@ export const REPORT_TEXT = {
     title: 'まだレポートがありません',
     message: '「今夜」の「おやすみ」から眠ると、翌朝ここにレポートが届きます。',
   },
+  deleted: {
+    title: 'このレポートは削除されました',
+    message: 'ほかの夜の記録は「レポート」から見られます。',
+  },
   goToTonight: '「今夜」を開く',
 
   estimatedScore: '睡眠スコア（推定）',
@@ -52,6 +56,7 @@ export const REPORT_TEXT = {
   partPoints: (points: number, maxPoints: number): string =>
     `${Number(points.toFixed(1))} / ${maxPoints}`,
   count: (count: number): string => `${count}回`,
+  undetermined: '判定できません',
   interrupted: '中断',
   interruption: {
     title: '記録が途中で止まりました',

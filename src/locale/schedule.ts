@@ -5,6 +5,7 @@ import {
   RECHECK_LEAD_HOURS,
 } from '~/domain/departure/monitoring';
 import type { UnresolvedReason } from '~/domain/departure/planState';
+import { quoteTitle } from './format';
 
 export const TRAVEL_MODE_NAMES: Record<TravelMode, string> = {
   transit: '電車',
@@ -31,10 +32,11 @@ export const UNRESOLVED_TEXT: Record<UnresolvedReason, { title: string; message:
 };
 
 export const SCHEDULE_TEXT = {
-  untitled: '名称なしの予定',
+  untitled: '件名のない予定',
   allDay: '終日',
   online: 'オンライン',
-  started: '開始時刻を過ぎました',
+  started: '開始済み',
+  ended: '終了',
   noEvents: '予定はありません',
   noCalendar: 'カレンダーの予定がここに並びます',
   refresh: '予定を更新',
@@ -49,9 +51,9 @@ export const SCHEDULE_TEXT = {
   monitored: '自動チェック中',
   alerted: (earlierMin: number): string => `${earlierMin}分早まりました`,
   conflict: '前の予定と重なります',
-  conflictTitle: '前の予定が終わる前に、出発時刻になります',
+  conflictTitle: '前の予定の途中で出発時刻になります',
   conflictMessage: (title: string, endTime: string): string =>
-    `「${title}」は ${endTime} までです。終わってからでは間に合わないおそれがあります。`,
+    `${quoteTitle(title)}は ${endTime} までです。終わってからでは間に合わないおそれがあります。`,
   offline: { title: 'オフラインです', message: '出発時刻は、前回調べたものを表示します。' },
   lookupFailure: {
     title: '最新の情報を取得できていません',
@@ -79,13 +81,13 @@ export const PLAN_TEXT = {
   remainingUses: (count: number): string => `今週はあと${count}件、無料で使えます`,
   breakdown: '時間の内訳',
   ownTravel: '登録した所要時間',
-  stationWalk: '駅との間の徒歩',
-  margin: '場所がおおよそのための余裕',
+  stationWalk: '徒歩',
+  margin: '場所のずれに備えた余裕',
   weather: (weatherName: string): string => `天気（${weatherName}）`,
   total: '合計',
   trafficIncluded: (duration: string): string => `渋滞や遅れの${duration}を含みます。`,
   checkedAt: (dayAndTime: string): string => `${dayAndTime} に確認`,
   approximateTitle: (name: string): string => `「${name}」はおおよその場所です`,
-  approximateMessage: '最寄り駅と徒歩の分数を選ぶと、より正確になります。',
+  approximateMessage: '最寄り駅と駅からの徒歩時間を選ぶと、より正確になります。',
   pickStation: '最寄り駅を選ぶ',
 };

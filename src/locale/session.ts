@@ -7,7 +7,7 @@ export const SLEEP_CHECK_TEXT = {
   },
   noAlarm: {
     title: '24時間以内に鳴るアラームはありません',
-    message: 'このままはじめると、睡眠の記録だけを行います。',
+    message: 'アラームなしでも、はじめられます。',
   },
   lowBattery: (percent: string): { title: string; message: string } => ({
     title: `電池の残りが${percent}です`,
@@ -33,10 +33,9 @@ export const SLEEP_CHECK_TEXT = {
 export const SESSION_TEXT = {
   recording: '睡眠を記録しています',
 
-  alarmOnly: {
-    title: 'アラームだけが動いています',
-    message: 'マイクが許可されていないため、レポートは作られません。',
-  },
+  alarmOnly: 'アラームだけが動いています',
+  notRecording: '睡眠を記録していません',
+  noMicrophone: 'マイクが許可されていないため、レポートは作られません。',
   microphoneStalled: {
     title: 'マイクの音が届いていません',
     message: 'この間は記録されません。アラームは設定した時刻に鳴ります。',

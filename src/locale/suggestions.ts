@@ -6,7 +6,7 @@ export const SUGGESTION_TEXT = {
   none: 'この夜の記録には、気になる点は見つかりませんでした。',
 };
 
-export interface SuggestionText {
+interface SuggestionText {
   evidence: string;
   advice: string;
 }
@@ -20,7 +20,7 @@ export function describeSuggestion(suggestion: Suggestion): SuggestionText {
       };
     case 'wakeupsAfterNoise':
       return {
-        evidence: `物音の直後に${suggestion.matchCount}回、目が覚めていました（目覚めは全部で${suggestion.wakeups}回）`,
+        evidence: `途中で目が覚めた${suggestion.wakeups}回のうち${suggestion.matchCount}回は、物音の直後でした`,
         advice: '窓やドアを閉める、耳栓を使うなど、物音を遠ざける工夫を試してみましょう。',
       };
     case 'recurringNoise':

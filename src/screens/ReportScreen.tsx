@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { EmptyState } from '~/components/EmptyState';
 import { DetailScreen } from '~/components/layout/DetailScreen';
 import { ScreenFrame } from '~/components/layout/ScreenFrame';
 import { ReportContent } from '~/features/report/ReportContent';
@@ -10,6 +11,7 @@ import { useAppState } from '~/hooks/useRuntime';
 import { useToday } from '~/hooks/useToday';
 import { COMMON_TEXT, TAB_NAMES } from '~/locale/common';
 import { formatDate } from '~/locale/format';
+import { REPORT_TEXT } from '~/locale/report';
 import { SESSION_TEXT } from '~/locale/session';
 
 type ReportScreenProps = StaticScreenProps<{ nightId: string; followsSession?: boolean }>;
@@ -21,7 +23,12 @@ export function ReportScreen({ route }: ReportScreenProps): ReactNode {
   const night = useAppState(({ nights }) => nights.find(({ id }) => id === nightId));
   const today = useToday();
 
-  if (!night) return <DetailScreen title={TAB_NAMES.Reports}>{null}</DetailScreen>;
+  if (!night)
+    return (
+      <DetailScreen title={TAB_NAMES.Reports}>
+        <EmptyState icon="report" {...REPORT_TEXT.deleted} />
+      </DetailScreen>
+    );
   const content = <ReportContent key={night.id} night={night} />;
   if (!followsSession || night.wokeAt === null || night.date !== today) {
     return <DetailScreen title={formatDate(night.date)}>{content}</DetailScreen>;

@@ -5,6 +5,7 @@ import { EmptyState } from '~/components/EmptyState';
 import { Column } from '~/components/layout/Column';
 import { ScreenFrame, TAB_SCREEN_EDGES } from '~/components/layout/ScreenFrame';
 import { ScreenTitle } from '~/components/layout/ScreenTitle';
+import { ScrollContent } from '~/components/layout/ScrollContent';
 import { ReportBrowser } from '~/features/report/ReportBrowser';
 import { useLayout } from '~/hooks/useLayout';
 import { useAppState } from '~/hooks/useRuntime';
@@ -27,14 +28,16 @@ export function ReportsScreen(): ReactNode {
         {hasReports ? (
           <ReportBrowser />
         ) : (
-          <EmptyState
-            icon="report"
-            {...REPORT_TEXT.empty}
-            action={{
-              label: REPORT_TEXT.goToTonight,
-              onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
-            }}
-          />
+          <ScrollContent>
+            <EmptyState
+              icon="report"
+              {...REPORT_TEXT.empty}
+              action={{
+                label: REPORT_TEXT.goToTonight,
+                onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+              }}
+            />
+          </ScrollContent>
         )}
       </Column>
     </ScreenFrame>

@@ -7,6 +7,8 @@ import { Footer } from '~/components/layout/Footer';
 import { HeaderBar } from '~/components/layout/HeaderBar';
 import { ScreenFrame } from '~/components/layout/ScreenFrame';
 import { ScrollContent } from '~/components/layout/ScrollContent';
+import { GroupedList } from '~/components/list/GroupedList';
+import { ToggleRow } from '~/components/list/ToggleRow';
 import { StepIndicator } from '~/features/onboarding/StepIndicator';
 import { useWelcomeFlow } from '~/features/onboarding/useWelcomeFlow';
 import { WelcomeStepContent } from '~/features/onboarding/WelcomeStepContent';
@@ -18,7 +20,7 @@ import { SPACE } from '~/theme/tokens';
 const LOGO_MARK_SIZE = 32;
 
 export function WelcomeScreen(): ReactNode {
-  const { stepIndex, primaryAction, skipAction, showPreviousStep } = useWelcomeFlow();
+  const { stepIndex, primaryAction, confirmation, skipAction, showPreviousStep } = useWelcomeFlow();
   useBackButton(showPreviousStep);
 
   return (
@@ -41,6 +43,11 @@ export function WelcomeScreen(): ReactNode {
         <WelcomeStepContent key={stepIndex} step={WELCOME_STEPS[stepIndex]} />
       </ScrollContent>
       <Footer>
+        {confirmation && (
+          <GroupedList>
+            <ToggleRow {...confirmation} />
+          </GroupedList>
+        )}
         <Button {...primaryAction} />
         {skipAction && <Button variant="text" {...skipAction} />}
       </Footer>

@@ -16,7 +16,7 @@ export interface SkyColors {
   glow: string;
 }
 
-export interface SkyForeground {
+interface SkyForeground {
   textColor: string;
   /** True for a dark sky, which needs light status bar icons. */
   isDark: boolean;

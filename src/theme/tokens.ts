@@ -8,7 +8,7 @@ export const ICON_SIZE = { small: 17, medium: 20, large: 24, display: 40 } as co
 
 export const WIDTH = { column: 600, twoColumnBreakpoint: 760, twoColumnContent: 1220 } as const;
 
-export const DURATION_MS = { short: 160, medium: 240, long: 360, fill: 520 } as const;
+export const DURATION_MS = { short: 160, medium: 240, fill: 520 } as const;
 
 export const OPACITY = { pressed: 0.7, disabled: 0.45 } as const;
 

@@ -4,6 +4,7 @@ import {
   formatRelativeDate,
   formatRepeatDays,
   formatTimeUntil,
+  quoteTitle,
 } from '~/locale/format';
 
 it.each([
@@ -36,4 +37,12 @@ it.each([
   [[1, 3], '月 水'],
 ])('names the repeat days %j as %s', (repeatDays, expected) => {
   expect(formatRepeatDays(repeatDays)).toBe(expected);
+});
+
+it('quotes a short title in full', () => {
+  expect(quoteTitle('朝会')).toBe('「朝会」');
+});
+
+it('shortens a long title without splitting a surrogate pair', () => {
+  expect(quoteTitle(`a${'𠮷'.repeat(30)}`)).toBe(`「a${'𠮷'.repeat(23)}…」`);
 });

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, getControl, renderApp, tapControl } from '@tests/support/renderApp';
+import {
+  fillField,
+  getControl,
+  holdButton,
+  renderApp,
+  runAndSettle,
+  tapControl,
+} from '@tests/support/renderApp';
 import { createTestRuntime } from '@tests/support/testRuntime';
 
-async function openEditor() {
-  const app = await createTestRuntime();
+async function openEditor(options) {
+  const app = await createTestRuntime(options);
   await app.addAlarm();
   await renderApp(app);
   await tapControl('アラームを編集');
@@ -57,10 +64,15 @@ it('keeps the form open when the disk is full', async () => {
   expect(screen.getByLabelText('ラベル')).toHaveDisplayValue('出張');
 });
 
-it('stops a sound preview on leaving', async () => {
+it('plays the sound that is selected', async () => {
   const { previewPlayer } = await openEditor();
   await tapControl('マリンバ', 'radio');
   expect(previewPlayer.playback.source).toEqual({ soundId: 'marimba' });
+});
+
+it('stops a sound preview on leaving', async () => {
+  const { previewPlayer } = await openEditor();
+  await tapControl('マリンバ', 'radio');
 
   await tapControl('保存');
 
@@ -74,4 +86,24 @@ it('deletes the alarm after confirmation', async () => {
   await tapControl('削除する');
 
   expect(screen.getByText('アラームなし')).toBeOnTheScreen();
+});
+
+it('opens one confirmation for a double tap on delete', async () => {
+  const { dialog } = await openEditor();
+  const showDialog = jest.spyOn(dialog, 'showDialog');
+
+  await tapControl('アラームを削除');
+  await tapControl('アラームを削除');
+
+  expect(showDialog).toHaveBeenCalledTimes(1);
+});
+
+it('keeps a half-filled form through a ring', async () => {
+  const app = await openEditor({ now: '2027-01-13T06:59' });
+  await fillField('ラベル', '出張');
+
+  await runAndSettle(() => app.advanceTo('2027-01-13T07:00'));
+  await holdButton('長押しでストップ');
+
+  expect(screen.getByLabelText('ラベル')).toHaveDisplayValue('出張');
 });

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '@dev/backend.fake';
-import { getControl, renderApp, setSwitch, tapControl } from '@tests/support/renderApp';
-import { createTestRuntime } from '@tests/support/testRuntime';
+import {
+  getControl,
+  renderApp,
+  runAndSettle,
+  setSwitch,
+  tapControl,
+} from '@tests/support/renderApp';
+import { createTestRuntime, parseTime } from '@tests/support/testRuntime';
 
 async function openSettings() {
   const app = await createTestRuntime();
@@ -60,14 +66,39 @@ it('returns to onboarding after deleting all data', async () => {
   expect(getControl('次へ')).toBeOnTheScreen();
 });
 
-it('deletes nothing, and says so, when the server account cannot be deleted', async () => {
-  const { backend, store } = await openSettings();
-  backend.handlers['DELETE /account'] = () => buildErrorResponse('internal_error');
-
+it('ignores a deletion that is confirmed after an alarm has started to ring', async () => {
+  const { clock, store } = await openSettings();
   await tapControl('すべてのデータを削除');
+  await runAndSettle(() => clock.setNow(parseTime('2027-01-13T07:00')));
+
   await tapControl('削除する');
 
-  expect(screen.getByText('サーバーのアカウントを削除できませんでした')).toBeOnTheScreen();
-  await tapControl('キャンセル');
   expect(store.getState().alarms).toHaveLength(1);
+});
+
+describe('when the server account cannot be deleted', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openSettings();
+    app.backend.handlers['DELETE /account'] = () => buildErrorResponse('internal_error');
+    await tapControl('すべてのデータを削除');
+    await tapControl('削除する');
+  });
+
+  it('reports the failure', () => {
+    expect(screen.getByText('サーバーのアカウントを削除できませんでした')).toBeOnTheScreen();
+  });
+
+  it('deletes nothing on cancel', async () => {
+    await tapControl('キャンセル');
+
+    expect(app.store.getState().alarms).toHaveLength(1);
+  });
+
+  it("deletes the device's data on request", async () => {
+    await tapControl('端末のデータだけ削除');
+
+    expect(app.store.getState().alarms).toEqual([]);
+  });
 });

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { HOME } from '@tests/domain/support/plans';
 import { recordNight } from '@tests/support/recordedNight';
 import {
   getControl,
@@ -73,4 +74,40 @@ it('asks for an update instead when a newer release has written the data', async
   await render(<App runtime={null} nativeControls={TEST_CONTROLS} />);
 
   expect(await screen.findByText('アプリを更新してください')).toBeOnTheScreen();
+});
+
+it('leads to the alarm list when every alarm is off', async () => {
+  const app = await createTestRuntime();
+  await app.addAlarm({ enabled: false });
+  await renderApp(app);
+
+  await tapControl('一覧を見る');
+
+  expect(getControl('07:00 のアラーム', 'switch')).not.toBeChecked();
+});
+
+it('names sign-in as the next step for an event that is unplanned while signed out', async () => {
+  const app = await createTestRuntime();
+  app.settingsController.updateSettings({ home: HOME });
+  await app.addEvent('会議', '2027-01-13T08:30');
+
+  await renderApp(app);
+
+  expect(screen.getByText('移動時間と天気を調べるには、ログインが必要です。')).toBeOnTheScreen();
+});
+
+it('says that there is no trip when the linked calendar is empty', async () => {
+  await renderApp(await createTestRuntime());
+
+  expect(screen.getByText('明日まで、出かける予定は入っていません。')).toBeOnTheScreen();
+});
+
+it("names tomorrow's ring as today's after midnight", async () => {
+  const app = await createTestRuntime({ now: '2027-01-12T23:59' });
+  await app.addAlarm();
+  await renderApp(app);
+
+  await runAndSettle(() => app.advanceTo('2027-01-13T00:00'));
+
+  expect(screen.getByText('今日')).toBeOnTheScreen();
 });

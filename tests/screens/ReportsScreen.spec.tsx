@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { saveSampleNights } from '@dev/samples/sampleNights';
+import { saveNoisyNight, saveSampleNights } from '@dev/samples/sampleNights';
 import { recordNight } from '@tests/support/recordedNight';
 import { getControl, renderApp, tapControl } from '@tests/support/renderApp';
 import { createTestRuntime, parseTime } from '@tests/support/testRuntime';
@@ -7,6 +7,12 @@ import { createTestRuntime, parseTime } from '@tests/support/testRuntime';
 async function openReports(app) {
   await renderApp(app);
   await tapControl('レポート', 'tab');
+}
+
+function stepChart(label) {
+  return fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
 }
 
 async function recordTwoNights() {
@@ -43,9 +49,7 @@ it('reads out an untracked date as no record', async () => {
   await openReports(await recordTwoNights());
   await tapControl('週', 'radio');
 
-  await fireEvent(screen.getByLabelText(/^睡眠時間のグラフ/), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  await stepChart(/^睡眠時間のグラフ/);
 
   expect(screen.getByText('1月11日(月) 記録なし')).toBeOnTheScreen();
 });
@@ -69,4 +73,23 @@ it('plays a kept clip from the report', async () => {
   await tapControl('01:05 寝言の録音を再生');
 
   expect(app.previewPlayer.playback.source.uri).toMatch(/_talk\.wav$/);
+});
+
+describe('for a night with 500 events and a gap from 02:05', () => {
+  beforeEach(async () => {
+    const app = await createTestRuntime();
+    saveNoisyNight(app.runtime);
+    await openReports(app);
+    await tapControl(/^1月12日/);
+  });
+
+  it('shows no latency, because the night never became quiet', () => {
+    expect(screen.getByText('判定できません')).toBeOnTheScreen();
+  });
+
+  it('reads out a minute of the gap without the sounds beside it', async () => {
+    for (let step = 0; step < 18; step++) await stepChart(/^一晩のグラフ/);
+
+    expect(screen.getByText('03:00・記録なし')).toBeOnTheScreen();
+  });
 });

@@ -7,7 +7,7 @@ import {
   runAndSettle,
   tapControl,
 } from '@tests/support/renderApp';
-import { createTestRuntime } from '@tests/support/testRuntime';
+import { createTestRuntime, parseTime } from '@tests/support/testRuntime';
 
 async function openSchedule(eventFields, prepareApp) {
   const app = await createTestRuntime();
@@ -101,4 +101,21 @@ it("plans a commute with the user's own minutes while signed out", async () => {
   await tapControl('保存');
 
   expect(screen.getByText('08:05 までに出発')).toBeOnTheScreen();
+});
+
+it('names both dates of an event that lasts several days', async () => {
+  await openSchedule({ endAt: parseTime('2027-01-15T17:00') });
+
+  expect(screen.getByText('1月13日 09:00〜1月15日 17:00')).toBeOnTheScreen();
+});
+
+it.each([
+  ['09:00', '09:00〜10:00・開始済み'],
+  ['10:00', '09:00〜10:00・終了'],
+])('at %s describes the event as %s', async (wallTime, expectedText) => {
+  const { clock } = await openSchedule();
+
+  await runAndSettle(() => clock.setNow(parseTime(`2027-01-13T${wallTime}`)));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

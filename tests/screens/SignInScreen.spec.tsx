@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '@dev/backend.fake';
-import { fillField, renderApp, tapControl } from '@tests/support/renderApp';
+import { fillField, renderApp, runAndSettle, tapControl } from '@tests/support/renderApp';
 import { createTestRuntime } from '@tests/support/testRuntime';
 
 async function requestCode(emailText, prepareApp) {
@@ -52,4 +52,15 @@ it('resends the code', async () => {
   await tapControl('コードを再送する');
 
   expect(backend.requests.filter(({ route }) => route === 'POST /auth/code')).toHaveLength(2);
+});
+
+it('sends the single-use code once when the keyboard submits it twice', async () => {
+  const { backend } = await requestCode('user@example.com');
+  backend.handlers['POST /auth/verify'] = () => new Promise(() => undefined);
+  await fillField('確認コード', '246810');
+
+  await runAndSettle(() => fireEvent(screen.getByLabelText('確認コード'), 'submitEditing'));
+  await runAndSettle(() => fireEvent(screen.getByLabelText('確認コード'), 'submitEditing'));
+
+  expect(backend.requests.filter(({ route }) => route === 'POST /auth/verify')).toHaveLength(1);
 });

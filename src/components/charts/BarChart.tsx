@@ -17,7 +17,7 @@ const BAR_WIDTH_RATIO = 0.62;
 const BAR_RADIUS = 3;
 const MIN_BAR_HEIGHT = 3;
 
-export interface Bar {
+interface Bar {
   /** Null draws a grey stub for a date without a record. */
   value: number | null;
   axisLabel: string | null;

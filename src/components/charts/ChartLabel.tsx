@@ -9,7 +9,7 @@ const BASELINE_OFFSET = 4;
 interface ChartLabelProps {
   x: number;
   y: number;
-  anchor?: 'start' | 'middle' | 'end';
+  anchor?: 'start' | 'middle';
   text: string;
 }
 

@@ -25,12 +25,15 @@ export interface ButtonAction {
 interface ButtonProps extends ButtonAction {
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
+  /** For a label that is clear only beside its surroundings. */
+  spokenLabel?: string;
   isDisabled?: boolean;
   isBusy?: boolean;
 }
 
 export function Button({
   label,
+  spokenLabel = label,
   onPress,
   variant = 'filled',
   icon,
@@ -42,7 +45,7 @@ export function Button({
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}

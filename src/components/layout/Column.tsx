@@ -4,7 +4,7 @@ import { SPACE } from '~/theme/tokens';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACE;
-  align?: 'stretch' | 'center' | 'flex-start';
+  align?: 'stretch' | 'center';
 }
 
 export function Column({ gap = 'md', align = 'stretch', style, ...props }: ColumnProps): ReactNode {

@@ -4,7 +4,7 @@ import { SPACE } from '~/theme/tokens';
 
 interface RowProps extends ViewProps {
   gap?: keyof typeof SPACE;
-  align?: 'center' | 'baseline' | 'flex-start';
+  align?: 'center' | 'baseline';
   wraps?: boolean;
 }
 

@@ -8,7 +8,7 @@ import { COMMON_TEXT } from '~/locale/common';
 import { formatDuration } from '~/locale/format';
 import { useRowStyles } from './useRowStyles';
 
-const VALUE_MIN_WIDTH = 78;
+const VALUE_MIN_WIDTH = 82;
 
 interface DurationRowProps {
   label: string;
@@ -27,9 +27,9 @@ export function DurationRow({
   const rowStyles = useRowStyles();
   return (
     <View style={rowStyles.row}>
-      <Row wraps>
+      <Row wraps gap="xxs">
         <AppText>{label}</AppText>
-        <Row gap="xxs" style={styles.stepper}>
+        <Row style={styles.stepper}>
           <IconButton
             isTinted
             icon="remove"
@@ -54,6 +54,6 @@ export function DurationRow({
 }
 
 const styles = StyleSheet.create({
-  stepper: { marginLeft: 'auto' },
+  stepper: { marginLeft: 'auto', columnGap: 0 },
   value: { minWidth: VALUE_MIN_WIDTH },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Icon } from '~/components/Icon';
+import { SelectionIcon } from '~/components/SelectionIcon';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface OptionRowProps extends ListRowProps {
@@ -7,12 +7,6 @@ interface OptionRowProps extends ListRowProps {
 }
 
 export function OptionRow({ isSelected, ...rowProps }: OptionRowProps): ReactNode {
-  const indicator = (
-    <Icon
-      name={isSelected ? 'checked' : 'unchecked'}
-      size="large"
-      color={isSelected ? 'accent' : 'fieldBorder'}
-    />
-  );
+  const indicator = <SelectionIcon isSelected={isSelected} />;
   return <ListRow role="radio" aria-checked={isSelected} accessory={indicator} {...rowProps} />;
 }

@@ -26,7 +26,11 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps): R
     mutationFn: () => accountController.requestCode(email),
     onMutate: verification.reset,
   });
-  const verifyCode = (): void => verification.mutate(undefined, { onSuccess: onSignedIn });
+
+  function verifyCode(): void {
+    // A code is single use, so a second request would report a correct one as wrong.
+    if (!verification.isPending) verification.mutate(undefined, { onSuccess: onSignedIn });
+  }
 
   return (
     <>

@@ -1,44 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '~/components/controls/Button';
-import { useActionRunner } from '~/hooks/useActionRunner';
-import { useAppState, useRuntime } from '~/hooks/useRuntime';
 import { ACCOUNT_TEXT } from '~/locale/account';
-import { COMMON_TEXT } from '~/locale/common';
-import { ApiError } from '~/services/api/ApiError';
+import { useDataDeletion } from './useDataDeletion';
 
 export function DeleteAllButton(): ReactNode {
-  const { accountController, services } = useRuntime();
-  const runAction = useActionRunner();
-  const hasAccount = useAppState((state) => state.account !== null);
-
-  /** Resolves with whether to go on and delete the data on the device. */
-  async function deleteServerAccount(): Promise<boolean | null> {
-    try {
-      await accountController.deleteAccount();
-      return true;
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      return services.dialog.showDialog({
-        ...ACCOUNT_TEXT.serverFailure,
-        choices: [{ label: ACCOUNT_TEXT.deleteLocalOnly, value: true, isDestructive: true }],
-        dismissLabel: COMMON_TEXT.cancel,
-      });
-    }
-  }
-
-  const deletion = useMutation({
-    async mutationFn() {
-      if (!hasAccount || (await deleteServerAccount())) await accountController.deleteLocalData();
-    },
-  });
+  const { isDeleting, deleteAllData } = useDataDeletion();
 
   return (
     <Button
       variant="destructive"
       label={ACCOUNT_TEXT.deleteAll}
-      isBusy={deletion.isPending}
-      onPress={() => runAction(deletion.mutateAsync, ACCOUNT_TEXT.deleteAllConfirmation)}
+      isBusy={isDeleting}
+      onPress={deleteAllData}
     />
   );
 }

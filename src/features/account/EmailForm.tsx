@@ -27,6 +27,10 @@ export function EmailForm({ text, onChangeText, onCodeSent }: EmailFormProps): R
     },
   });
 
+  function requestCode(): void {
+    if (!request.isPending) request.mutate();
+  }
+
   return (
     <>
       <TitledText title={ACCOUNT_TEXT.signInHeading} message={ACCOUNT_TEXT.signInReason} />
@@ -40,9 +44,9 @@ export function EmailForm({ text, onChangeText, onCodeSent }: EmailFormProps): R
         autoCorrect={false}
         enterKeyHint="send"
         onChangeText={onChangeText}
-        onSubmitEditing={() => request.mutate()}
+        onSubmitEditing={requestCode}
       />
-      <Button label={ACCOUNT_TEXT.sendCode} isBusy={request.isPending} onPress={request.mutate} />
+      <Button label={ACCOUNT_TEXT.sendCode} isBusy={request.isPending} onPress={requestCode} />
       <Button
         variant="text"
         label={DOCUMENTS.privacy.title}

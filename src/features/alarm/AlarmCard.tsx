@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { Badge } from '~/components/Badge';
 import { Card } from '~/components/Card';
@@ -27,7 +28,7 @@ export function AlarmCard({ alarm }: { alarm: Alarm }): ReactNode {
   );
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
         <Touchable
           aria-label={joinSpoken(alarm.targetTime, summary, ALARM_TEXT.edit)}
@@ -72,3 +73,5 @@ export function AlarmCard({ alarm }: { alarm: Alarm }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

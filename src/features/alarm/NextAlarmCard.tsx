@@ -6,7 +6,6 @@ import { CardHeading } from '~/components/CardHeading';
 import { Button } from '~/components/controls/Button';
 import { Touchable } from '~/components/controls/Touchable';
 import { TitledText } from '~/components/TitledText';
-import { MAX_ALARM_COUNT } from '~/domain/alarm/alarm';
 import { useAppState } from '~/hooks/useRuntime';
 import { ALARM_TEXT } from '~/locale/alarm';
 import { selectNextOccurrence } from '~/state/selectors';
@@ -16,26 +15,30 @@ import { OccurrenceSummary } from './OccurrenceSummary';
 export function NextAlarmCard(): ReactNode {
   const navigation = useNavigation();
   const occurrence = useAppState(selectNextOccurrence);
-  const canAddAlarm = useAppState((state) => state.alarms.length < MAX_ALARM_COUNT);
+  const hasAlarms = useAppState((state) => state.alarms.length > 0);
+  const openAlarmList = (): void => navigation.navigate('Alarms');
+  const editorAction = occurrence ? 'edit' : 'add';
 
   return (
     <Card isLead style={styles.card}>
-      <Touchable
-        aria-label={ALARM_TEXT.showAll}
-        onPress={() => navigation.navigate('Alarms')}
-        style={styles.heading}
-      >
+      <Touchable aria-label={ALARM_TEXT.showAll} onPress={openAlarmList} style={styles.heading}>
         <CardHeading icon="alarm" label={ALARM_TEXT.next} />
       </Touchable>
       {occurrence ? (
         <OccurrenceSummary occurrence={occurrence} />
       ) : (
-        <TitledText title={ALARM_TEXT.none} message={ALARM_TEXT.noneHint} />
+        <TitledText
+          title={ALARM_TEXT.none}
+          message={hasAlarms ? ALARM_TEXT.allOffHint : ALARM_TEXT.noneHint}
+        />
       )}
-      {(occurrence || canAddAlarm) && (
+      {hasAlarms && !occurrence ? (
+        <Button variant="tinted" label={ALARM_TEXT.shortLabels.showAll} onPress={openAlarmList} />
+      ) : (
         <Button
           variant="tinted"
-          label={occurrence ? ALARM_TEXT.edit : ALARM_TEXT.add}
+          label={ALARM_TEXT.shortLabels[editorAction]}
+          spokenLabel={ALARM_TEXT[editorAction]}
           onPress={() => navigation.navigate('AlarmEditor', { alarmId: occurrence?.alarmId })}
         />
       )}

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { Badge } from '~/components/Badge';
+import { Column } from '~/components/layout/Column';
 import { Row } from '~/components/layout/Row';
 import type { Occurrence } from '~/domain/alarm/occurrence';
 import { getWallTime } from '~/domain/time/zonedTime';
 import { useAppState } from '~/hooks/useRuntime';
-import { formatRelativeDay, joinDetails } from '~/locale/format';
+import { formatRelativeDay } from '~/locale/format';
 import { selectDisplayTime } from '~/state/selectors';
-import { FLEX } from '~/theme/flexStyles';
 import { describeMove, describeTimeUntilRing } from './alarmViewModel';
 
 export function OccurrenceSummary({ occurrence }: { occurrence: Occurrence }): ReactNode {
@@ -16,20 +15,25 @@ export function OccurrenceSummary({ occurrence }: { occurrence: Occurrence }): R
   const label = useAppState(
     ({ alarms }) => alarms.find(({ id }) => id === occurrence.alarmId)?.label,
   );
+  const timeUntilRing = describeTimeUntilRing(occurrence, time.now);
   const move = describeMove(occurrence);
   return (
-    <View accessible>
-      <Row wraps align="baseline" gap="sm">
+    <Column accessible gap="xxs">
+      <Row wraps align="baseline">
         <AppText variant="display">{getWallTime(occurrence.targetAt, time.timeZone)}</AppText>
-        <AppText variant="detail" color="secondaryText" style={FLEX.shrink}>
-          {joinDetails(
-            formatRelativeDay(occurrence.targetAt, time),
-            describeTimeUntilRing(occurrence, time.now),
-            label,
-          )}
-        </AppText>
+        <AppText variant="label">{formatRelativeDay(occurrence.targetAt, time)}</AppText>
+        {timeUntilRing !== null && (
+          <AppText variant="note" color="secondaryText">
+            {timeUntilRing}
+          </AppText>
+        )}
       </Row>
+      {label ? (
+        <AppText variant="note" color="secondaryText" numberOfLines={1}>
+          {label}
+        </AppText>
+      ) : null}
       {move !== null && <Badge tone="info" icon="clock" label={move} />}
-    </View>
+    </Column>
   );
 }

@@ -15,7 +15,7 @@ import {
   joinDetails,
 } from '~/locale/format';
 
-export function describeRepeat({ repeatDays, skipsHolidays }: WeeklyRecurrence): string {
+function describeRepeat({ repeatDays, skipsHolidays }: WeeklyRecurrence): string {
   return joinDetails(
     formatRepeatDays(repeatDays),
     repeatDays.length > 0 && skipsHolidays && ALARM_TEXT.exceptHolidays,

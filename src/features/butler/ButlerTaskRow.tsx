@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ButlerTask } from '@contracts/butler';
 import { AppText } from '~/components/AppText';
 import { Touchable } from '~/components/controls/Touchable';
-import { Icon } from '~/components/Icon';
 import { Row } from '~/components/layout/Row';
 import { useRowStyles } from '~/components/list/useRowStyles';
 import { MarkdownText } from '~/components/MarkdownText';
+import { SelectionIcon } from '~/components/SelectionIcon';
 import { useActionRunner } from '~/hooks/useActionRunner';
 import { useAppState, useRuntime } from '~/hooks/useRuntime';
 import { FLEX } from '~/theme/flexStyles';
@@ -26,11 +26,7 @@ export function ButlerTaskRow({ task }: { task: ButlerTask }): ReactNode {
   return (
     <Touchable role="checkbox" aria-checked={task.done} onPress={toggleDone} style={rowStyles.row}>
       <Row gap="sm">
-        <Icon
-          name={task.done ? 'checked' : 'unchecked'}
-          size="large"
-          color={task.done ? 'accent' : 'fieldBorder'}
-        />
+        <SelectionIcon isSelected={task.done} />
         <View style={FLEX.fill}>
           <AppText variant="note" color={task.dueAt ? 'accent' : 'warning'}>
             {time}

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import type { Place } from '@contracts/places';
-import { GroupedList } from '~/components/list/GroupedList';
-import { ListRow } from '~/components/list/ListRow';
 import type { EventPlan } from '~/domain/departure/eventPlan';
 import type { Endpoint } from '~/domain/departure/places';
 import type { DestinationChoice } from '~/domain/departure/tripChoices';
@@ -11,7 +9,7 @@ import { describeLocation } from '~/features/schedule/planViewModel';
 import { useActionRunner } from '~/hooks/useActionRunner';
 import { useAppState, useRuntime } from '~/hooks/useRuntime';
 import { PLACE_TEXT } from '~/locale/places';
-import { PLAN_TEXT } from '~/locale/schedule';
+import { OriginShortcuts } from './OriginShortcuts';
 
 export interface EndpointSearchRequest {
   end: 'origin' | 'destination';
@@ -29,7 +27,7 @@ export function EndpointSearch({ plan, request, onDone }: EndpointSearchProps): 
   const { planController } = useRuntime();
   const runAction = useActionRunner();
   const home = useAppState((state) => state.settings.home);
-  const savedPlaces = useAppState((state) => state.savedPlaces);
+
   const setOrigin = (origin: Endpoint | null): Promise<void> =>
     runAction(() => planController.setOrigin(plan, origin)).then(onDone);
   const setDestination = (choice: DestinationChoice): Promise<void> =>
@@ -38,31 +36,7 @@ export function EndpointSearch({ plan, request, onDone }: EndpointSearchProps): 
   if (request.end === 'origin') {
     return (
       <PlacePicker initialPlace={request.place} origin={home} onSelect={setOrigin}>
-        <GroupedList>
-          <ListRow
-            icon="refresh"
-            title={PLAN_TEXT.automaticOrigin}
-            onPress={() => setOrigin(null)}
-          />
-          {home && (
-            <ListRow
-              icon="home"
-              title={PLACE_TEXT.home}
-              onPress={() => setOrigin({ ...home, name: PLACE_TEXT.home })}
-            />
-          )}
-          {savedPlaces.map(
-            ({ id, name, endpoint }) =>
-              endpoint && (
-                <ListRow
-                  key={id}
-                  icon="place"
-                  title={name}
-                  onPress={() => setOrigin({ ...endpoint, name })}
-                />
-              ),
-          )}
-        </GroupedList>
+        <OriginShortcuts onSelect={setOrigin} />
       </PlacePicker>
     );
   }

@@ -16,7 +16,7 @@ import {
 } from '~/features/schedule/planViewModel';
 import { useAppState } from '~/hooks/useRuntime';
 import { ACCOUNT_TEXT } from '~/locale/account';
-import { formatDayAndTime, formatRelativeDay } from '~/locale/format';
+import { formatDayAndTime, formatRelativeDay, joinDetails } from '~/locale/format';
 import { PLACE_TEXT } from '~/locale/places';
 import { PLAN_TEXT, SCHEDULE_TEXT, UNRESOLVED_TEXT } from '~/locale/schedule';
 import { selectDisplayTime, selectEventPlans, selectServerAccess } from '~/state/selectors';
@@ -53,11 +53,15 @@ export function PlanOverview({ plan, onSearch }: PlanSectionProps): ReactNode {
     <>
       <Card isLead>
         <View>
-          <AppText
-            variant="note"
-            color="secondaryText"
-          >{`${formatRelativeDay(plan.event.startAt, time)} ${formatEventTimes(plan.event, time.timeZone)}`}</AppText>
-          <AppText variant="heading">{getEventTitle(plan.event)}</AppText>
+          <AppText variant="note" color="secondaryText">
+            {joinDetails(
+              formatRelativeDay(plan.event.startAt, time),
+              formatEventTimes(plan.event, time.timeZone),
+            )}
+          </AppText>
+          <AppText variant="heading" numberOfLines={3}>
+            {getEventTitle(plan.event)}
+          </AppText>
         </View>
         {hasDeparture(plan) ? (
           <DepartureSummary plan={plan} />

@@ -17,7 +17,8 @@ const RING_SIZE = { regular: 112, wide: 216 };
 
 export function SleepGoalCard(): ReactNode {
   const navigation = useNavigation();
-  const { isTwoColumn } = useLayout();
+  const { isTwoColumn, isLandscapePhone } = useLayout();
+  const isLarge = isTwoColumn && !isLandscapePhone;
   const today = useToday();
   const goalMin = useAppState((state) => state.settings.sleepGoalMin);
   const nights = useAppState((state) => state.nights);
@@ -44,17 +45,13 @@ export function SleepGoalCard(): ReactNode {
         <SleepRing
           progress={progress}
           starCount={starCount}
-          size={isTwoColumn ? RING_SIZE.wide : RING_SIZE.regular}
+          size={isLarge ? RING_SIZE.wide : RING_SIZE.regular}
         >
-          <AppText
-            variant={isTwoColumn ? 'display' : 'title'}
-            color="sleep"
-            allowFontScaling={false}
-          >
+          <AppText variant={isLarge ? 'display' : 'title'} color="sleep" allowFontScaling={false}>
             {ringLabel}
           </AppText>
         </SleepRing>
-        <AppText variant={isTwoColumn ? 'title' : 'heading'} isCentered>
+        <AppText variant={isLarge ? 'title' : 'heading'} isCentered>
           {value}
         </AppText>
         <AppText variant="note" color="secondaryText" isCentered>

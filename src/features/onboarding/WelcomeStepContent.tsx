@@ -18,12 +18,13 @@ import type { WelcomeStep } from './welcomeSteps';
 
 const MIN_PICTURE_HEIGHT = 192;
 const MAX_PICTURE_HEIGHT = 520;
+const SIDE_PICTURE_ASPECT_RATIO = 4 / 3;
 
 export function WelcomeStepContent({ step }: { step: WelcomeStep }): ReactNode {
   const styles = useStyles();
-  const { isTwoColumn, isShort } = useLayout();
+  const { isTwoColumn, isShort, isLandscapePhone } = useLayout();
   const { width, height } = useWindowDimensions();
-  const isSideBySide = isTwoColumn && width > height;
+  const isSideBySide = isLandscapePhone || (isTwoColumn && width > height);
   const heading = (
     <AppText role="heading" variant={isShort ? 'title' : 'value'}>
       {step.title}
@@ -47,6 +48,7 @@ export function WelcomeStepContent({ step }: { step: WelcomeStep }): ReactNode {
           styles.picture,
           { maxHeight: Math.min(width, MAX_PICTURE_HEIGHT) },
           isSideBySide && styles.sidePicture,
+          isLandscapePhone && styles.smallPicture,
         ]}
       >
         {step.type === 'panel' ? (
@@ -86,5 +88,6 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.accentFill,
     overflow: 'hidden',
   },
-  sidePicture: { aspectRatio: 4 / 3 },
+  sidePicture: { aspectRatio: SIDE_PICTURE_ASPECT_RATIO },
+  smallPicture: { maxWidth: MIN_PICTURE_HEIGHT * SIDE_PICTURE_ASPECT_RATIO },
 }));

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { ButtonAction } from '~/components/controls/Button';
+import type { ToggleProps } from '~/components/controls/Toggle';
 import { useActionRunner } from '~/hooks/useActionRunner';
 import { useRuntime } from '~/hooks/useRuntime';
 import { ONBOARDING_TEXT } from '~/locale/onboarding';
@@ -9,7 +10,9 @@ import { WELCOME_STEPS } from './welcomeSteps';
 
 interface WelcomeFlow {
   stepIndex: number;
-  primaryAction: ButtonAction;
+  primaryAction: ButtonAction & { isDisabled: boolean };
+  /** Set on the notice, which a double tap on the previous step must not accept unread. */
+  confirmation: ToggleProps | null;
   /** Null for a step that cannot be skipped. */
   skipAction: ButtonAction | null;
   /** Null on the first step. */
@@ -20,6 +23,7 @@ export function useWelcomeFlow(): WelcomeFlow {
   const { settingsController, permissionController } = useRuntime();
   const runAction = useActionRunner();
   const [stepIndex, setStepIndex] = useState(0);
+  const [isNoticeConfirmed, setIsNoticeConfirmed] = useState(false);
   const step = WELCOME_STEPS[stepIndex];
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(step.title), [step]);
@@ -48,7 +52,18 @@ export function useWelcomeFlow(): WelcomeFlow {
 
   return {
     stepIndex,
-    primaryAction: buildPrimaryAction(),
+    primaryAction: {
+      ...buildPrimaryAction(),
+      isDisabled: step.type === 'notice' && !isNoticeConfirmed,
+    },
+    confirmation:
+      step.type === 'notice'
+        ? {
+            label: ONBOARDING_TEXT.confirmNotice,
+            value: isNoticeConfirmed,
+            onChange: setIsNoticeConfirmed,
+          }
+        : null,
     skipAction: step.type === 'permission' ? buildAction(ONBOARDING_TEXT.skip) : null,
     showPreviousStep: stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : null,
   };

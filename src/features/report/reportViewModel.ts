@@ -53,7 +53,7 @@ export function buildNightRowViewModel(night: Night): NightRowViewModel {
   };
 }
 
-export interface MonthSection {
+interface MonthSection {
   title: string;
   data: Night[];
 }
@@ -77,6 +77,11 @@ interface ScorePart {
   fraction: number;
 }
 
+/** The latency equals the duration when the night never became quiet. */
+function describeLatency({ latencyMin, durationMin }: Night): string {
+  return latencyMin < durationMin ? formatDuration(latencyMin) : REPORT_TEXT.undetermined;
+}
+
 export function listScoreParts(night: Night): ScorePart[] {
   const breakdown = calculateScoreBreakdown(night);
   const buildPart = (key: keyof ScoreBreakdown, measurement: string): ScorePart => ({
@@ -89,6 +94,6 @@ export function listScoreParts(night: Night): ScorePart[] {
     buildPart('duration', formatDuration(night.durationMin)),
     buildPart('deepSleep', formatPercent(night.deepMin / night.durationMin)),
     buildPart('wakeups', REPORT_TEXT.count(night.wakeups)),
-    buildPart('latency', formatDuration(night.latencyMin)),
+    buildPart('latency', describeLatency(night)),
   ];
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '~/components/AppText';
 import { Card } from '~/components/Card';
 import { CardHeading } from '~/components/CardHeading';
@@ -10,14 +11,14 @@ import { formatDayAndTime } from '~/locale/format';
 import { HOME_TEXT } from '~/locale/home';
 import { selectDisplayTime, selectFirstDeparture } from '~/state/selectors';
 import { DepartureSummary } from './DepartureSummary';
+import { describeMissingDeparture } from './firstDepartureViewModel';
 import { getEventTitle } from './planViewModel';
-import { selectUnresolvedTrips } from './scheduleSelectors';
 
 export function FirstDepartureCard(): ReactNode {
   const navigation = useNavigation();
   const time = useAppState(selectDisplayTime);
   const plan = useAppState(selectFirstDeparture);
-  const hasUnresolvedTrip = useAppState((state) => selectUnresolvedTrips(state).length > 0);
+  const explanation = useAppState(useShallow(describeMissingDeparture));
 
   return (
     <Card isLead onPress={() => navigation.navigate('Tabs', { screen: 'Schedule' })}>
@@ -31,9 +32,7 @@ export function FirstDepartureCard(): ReactNode {
           <DepartureSummary plan={plan} />
         </View>
       ) : (
-        <TitledText
-          {...(hasUnresolvedTrip ? HOME_TEXT.unresolvedDeparture : HOME_TEXT.noDeparture)}
-        />
+        <TitledText {...explanation} />
       )}
     </Card>
   );

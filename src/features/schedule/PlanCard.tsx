@@ -10,12 +10,13 @@ import { type EventPlan, hasDeparture } from '~/domain/departure/eventPlan';
 import { getUnresolvedReason } from '~/domain/departure/planState';
 import { useAppState } from '~/hooks/useRuntime';
 import { joinDetails } from '~/locale/format';
-import { SCHEDULE_TEXT, UNRESOLVED_TEXT } from '~/locale/schedule';
+import { UNRESOLVED_TEXT } from '~/locale/schedule';
 import { selectServerAccess } from '~/state/selectors';
 import { FLEX } from '~/theme/flexStyles';
 import { SPACE } from '~/theme/tokens';
 import { DepartureSummary } from './DepartureSummary';
 import {
+  describeEventProgress,
   describeLocation,
   formatEventTimes,
   getEventTitle,
@@ -30,6 +31,7 @@ interface PlanCardProps {
 export const PlanCard = memo(function PlanCard({ plan, onOpen }: PlanCardProps): ReactNode {
   const { event } = plan;
   const times = useAppState(({ timeZone }) => formatEventTimes(event, timeZone));
+  const progress = useAppState(({ displayedAt }) => describeEventProgress(event, displayedAt));
   const isUpcomingTrip = useAppState(
     ({ displayedAt }) => event.kind === 'trip' && event.startAt > displayedAt,
   );
@@ -41,7 +43,7 @@ export const PlanCard = memo(function PlanCard({ plan, onOpen }: PlanCardProps):
       <Row>
         <View style={FLEX.fill}>
           <AppText variant="note" color="secondaryText">
-            {joinDetails(times, event.kind === 'trip' && !isUpcomingTrip && SCHEDULE_TEXT.started)}
+            {joinDetails(times, progress)}
           </AppText>
           <AppText variant="heading" numberOfLines={2}>
             {getEventTitle(event)}

@@ -14,24 +14,37 @@ import {
 } from '~/domain/departure/planState';
 import { getDayRange, listScheduleDates, overlapsRange } from '~/domain/departure/scheduleRange';
 import type { LocalDate } from '~/domain/time/localDate';
+import { DAY_MS } from '~/domain/time/units';
 import { type CurrentTime, getLocalDate, getToday, getWallTime } from '~/domain/time/zonedTime';
 import {
   formatDate,
   formatDayAndTime,
   formatDuration,
+  formatMonthDayAndTime,
   formatRelativeDate,
   formatTimeRange,
 } from '~/locale/format';
 import { SCHEDULE_TEXT, TRAVEL_MODE_NAMES } from '~/locale/schedule';
 
 export function getEventTitle({ title }: PlannedEvent): string {
-  return title.trim() || SCHEDULE_TEXT.untitled;
+  return title.replace(/\s+/g, ' ').trim() || SCHEDULE_TEXT.untitled;
 }
 
+/** Names both dates of an event that lasts a day or more. */
 export function formatEventTimes({ kind, startAt, endAt }: PlannedEvent, timeZone: string): string {
   if (kind === 'allDay') return SCHEDULE_TEXT.allDay;
-  const startTime = getWallTime(startAt, timeZone);
-  return endAt > startAt ? formatTimeRange(startTime, getWallTime(endAt, timeZone)) : startTime;
+  const formatTime = endAt - startAt >= DAY_MS ? formatMonthDayAndTime : getWallTime;
+  const startTime = formatTime(startAt, timeZone);
+  return endAt > startAt ? formatTimeRange(startTime, formatTime(endAt, timeZone)) : startTime;
+}
+
+/** Returns null before the event starts, and for an all-day event. */
+export function describeEventProgress(
+  { kind, startAt, endAt }: PlannedEvent,
+  now: number,
+): string | null {
+  if (kind === 'allDay' || now < startAt) return null;
+  return endAt > startAt && now >= endAt ? SCHEDULE_TEXT.ended : SCHEDULE_TEXT.started;
 }
 
 /** Names the date when the trip begins before the day of its event. */

@@ -2,11 +2,8 @@ import type { ReactNode } from 'react';
 import { AppText } from '~/components/AppText';
 import { HoldButton } from '~/components/controls/HoldButton';
 import type { Occurrence } from '~/domain/alarm/occurrence';
-import { getWallTime } from '~/domain/time/zonedTime';
-import { useActionRunner } from '~/hooks/useActionRunner';
-import { useRuntime } from '~/hooks/useRuntime';
-import { COMMON_TEXT } from '~/locale/common';
 import { SESSION_TEXT } from '~/locale/session';
+import { useSessionEnd } from './useSessionEnd';
 
 interface RecordingActionsProps {
   occurrence: Occurrence | null;
@@ -14,25 +11,7 @@ interface RecordingActionsProps {
 }
 
 export function RecordingActions({ occurrence, onOpenControls }: RecordingActionsProps): ReactNode {
-  const { sessionController, alarmController, services, store } = useRuntime();
-  const runAction = useActionRunner();
-
-  async function endSession(): Promise<void> {
-    if (!occurrence) return sessionController.finishSession();
-    const choice = await services.dialog.showDialog({
-      title: SESSION_TEXT.endTitle,
-      message: SESSION_TEXT.endMessage(getWallTime(occurrence.targetAt, store.getState().timeZone)),
-      choices: [
-        { label: SESSION_TEXT.endKeepingAlarm, value: 'keep' },
-        { label: SESSION_TEXT.endSkippingAlarm, value: 'skip' },
-      ],
-      dismissLabel: COMMON_TEXT.cancel,
-    });
-    // The alarm can start to ring while the dialog is open; the answer is then outdated.
-    if (choice === null || store.getState().session?.state !== 'recording') return;
-    sessionController.finishSession();
-    if (choice === 'skip') alarmController.skipNextRing(occurrence.alarmId);
-  }
+  const endSession = useSessionEnd(occurrence);
 
   return (
     <>
@@ -40,7 +19,7 @@ export function RecordingActions({ occurrence, onOpenControls }: RecordingAction
         {SESSION_TEXT.holdHint}
       </AppText>
       <HoldButton icon="sound" label={SESSION_TEXT.openControls} onHold={onOpenControls} />
-      <HoldButton icon="close" label={SESSION_TEXT.end} onHold={() => runAction(endSession)} />
+      <HoldButton icon="close" label={SESSION_TEXT.end} onHold={endSession} />
     </>
   );
 }

@@ -44,7 +44,12 @@ export function SessionStatus(props: SessionStatusProps): ReactNode {
         {ambientId !== null && <IconLabel icon="sound" label={SOUND_NAMES[ambientId]} />}
       </Column>
       {state === 'recording' && !usesMicrophone && (
-        <Notice tone="neutral" icon="microphone" {...SESSION_TEXT.alarmOnly} />
+        <Notice
+          tone="neutral"
+          icon="microphone"
+          title={props.occurrence ? SESSION_TEXT.alarmOnly : SESSION_TEXT.notRecording}
+          message={SESSION_TEXT.noMicrophone}
+        />
       )}
       {isMicrophoneStalled && <Notice tone="warning" {...SESSION_TEXT.microphoneStalled} />}
     </ScrollContent>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '~/components/AppText';
 import type { ButtonAction } from '~/components/controls/Button';
 import { IconButton } from '~/components/controls/IconButton';
@@ -7,6 +8,7 @@ import type { IconName } from '~/components/iconNames';
 import { Row } from '~/components/layout/Row';
 import { useLayout } from '~/hooks/useLayout';
 import { FLEX } from '~/theme/flexStyles';
+import { SPACE } from '~/theme/tokens';
 import { HomeWeather } from './HomeWeather';
 
 interface SkyHeaderProps {
@@ -16,17 +18,25 @@ interface SkyHeaderProps {
 
 /** The clock and the weather at home, for the header of a `SkyPage`. */
 export function SkyHeader({ title, action }: SkyHeaderProps): ReactNode {
-  const { isShort } = useLayout();
+  const { isShort, isLandscapePhone } = useLayout();
+  const timeAndWeather = (
+    <>
+      <CurrentTimeText variant={isShort ? 'display' : 'clock'} />
+      <HomeWeather />
+    </>
+  );
   return (
     <>
-      <Row>
+      <Row gap="sm" style={isLandscapePhone && styles.besideMoon}>
+        {isLandscapePhone && timeAndWeather}
         <AppText role="heading" variant="heading" style={FLEX.fill}>
           {title}
         </AppText>
         <IconButton {...action} />
       </Row>
-      <CurrentTimeText variant={isShort ? 'display' : 'clock'} />
-      <HomeWeather />
+      {!isLandscapePhone && timeAndWeather}
     </>
   );
 }
+
+const styles = StyleSheet.create({ besideMoon: { paddingRight: SPACE.xxl } });

@@ -9,7 +9,7 @@ it.each(['45', '４５', ' 45 ', '45分', '４５　分'])('reads "%s" as 45 min
 it.each(['0', '601', '4.5', '1時間', '-5'])('rejects "%s" as minutes', (ownTravelText) => {
   expect(validateSavedPlace({ ...VALUES, ownTravelText }, [])).toMatchObject({
     place: null,
-    ownTravelError: '1〜600の分数で入力してください。',
+    ownTravelError: '1〜600の数字で入力してください。',
   });
 });
 

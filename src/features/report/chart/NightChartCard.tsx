@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Line } from 'react-native-svg';
 import { AppText } from '~/components/AppText';
 import { Card } from '~/components/Card';
@@ -23,6 +24,8 @@ import { NightChartLayers } from './NightChartLayers';
 import { buildNightTimeline, describeMinute, listTimelineTotals } from './nightTimeline';
 
 const SCREEN_READER_STEP_MIN = 15;
+/** Two lines, so that a longer readout does not move the chart under the finger. */
+const READOUT_MIN_HEIGHT = 38;
 
 interface Cursor {
   minuteIndex: number;
@@ -82,7 +85,7 @@ export function NightChartCard({
   return (
     <Card isLead>
       <IconLabel icon="waveform" label={REPORT_TEXT.chartTitle} variant="label" color="sleep" />
-      <AppText variant="note" color={cursor ? 'text' : 'secondaryText'}>
+      <AppText variant="note" color={cursor ? 'text' : 'secondaryText'} style={styles.readout}>
         {readout}
       </AppText>
       <ChartSurface
@@ -102,3 +105,5 @@ export function NightChartCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ readout: { minHeight: READOUT_MIN_HEIGHT } });

@@ -23,7 +23,7 @@ const MIN_TICK_SPACING = 52;
 const TICK_INTERVALS_MIN = [1, 5, 10, 15, 30, 60, 120, 180, 240];
 const MAX_TICK_INTERVAL_MIN = 360;
 
-export interface TimeScale {
+interface TimeScale {
   plotWidth: number;
   minuteWidth: number;
   getX: (elapsedMin: number) => number;

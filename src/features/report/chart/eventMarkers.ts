@@ -3,7 +3,7 @@ import { SIZE } from '~/theme/tokens';
 import { type ChartLayerProps, getEventLaneY, MARKER_SPACING } from './chartGeometry';
 import type { TimelineEvent } from './nightTimeline';
 
-export interface EventMarker {
+interface EventMarker {
   kind: SoundKind;
   x: number;
   y: number;

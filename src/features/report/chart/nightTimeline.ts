@@ -56,7 +56,10 @@ export function describeMinute(
   minuteIndex: number,
   toleranceMin: number,
 ): string {
+  const wallTime = getWallTime(night.startedAt + minuteIndex * MINUTE_MS, night.timeZone);
   const levelDb = levelsDb[minuteIndex];
+  if (levelDb === null) return joinDetails(wallTime, COMMON_TEXT.noRecord);
+
   const slice = slices.find(
     ({ startMin, endMin }) => startMin <= minuteIndex && minuteIndex < endMin,
   );
@@ -65,8 +68,8 @@ export function describeMinute(
       startMin < minuteIndex + 1 + toleranceMin && endMin >= minuteIndex - toleranceMin,
   );
   return joinDetails(
-    getWallTime(night.startedAt + minuteIndex * MINUTE_MS, night.timeZone),
-    levelDb === null ? COMMON_TEXT.noRecord : formatLevel(levelDb),
+    wallTime,
+    formatLevel(levelDb),
     slice && REPORT_TEXT.stageReadout(STAGE_NAMES[slice.stage]),
     ...new Set(nearbyEvents.map(({ kind }) => SOUND_KIND_NAMES[kind])),
   );
