@@ -1,6 +1,6 @@
 import { weatherCodeSchema } from '@contracts/weather';
 import type { FakeBilling } from '@dev/billing.fake';
-import { saveSampleNights } from '@dev/samples/sampleNights';
+import { saveNoisyNight, saveSampleNights } from '@dev/samples/sampleNights';
 import type { AppRuntime } from '~/runtime';
 import type { PurchaseStatus } from '~/services/billing';
 import type { DevServerClient } from './DevServerClient';
@@ -46,10 +46,13 @@ export function listServerSections(
     },
     {
       title: 'Sample history',
-      controls: [1, 45, 365, 3650].map((nightCount) => ({
-        label: `${nightCount} nights`,
-        runAction: () => saveSampleNights(runtime, nightCount, MAX_SAMPLE_RECORDING_COUNT),
-      })),
+      controls: [
+        ...[1, 45, 365, 3650].map((nightCount) => ({
+          label: `${nightCount} nights`,
+          runAction: () => saveSampleNights(runtime, nightCount, MAX_SAMPLE_RECORDING_COUNT),
+        })),
+        { label: 'Noisy night with a gap', runAction: () => saveNoisyNight(runtime) },
+      ],
     },
     {
       title: 'Result of a purchase',

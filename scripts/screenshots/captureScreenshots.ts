@@ -7,6 +7,7 @@ import { getChromiumLaunchOptions, PHONE_CONTEXT_OPTIONS } from '@scripts/previe
 import { PreviewPage } from '@scripts/preview/PreviewPage';
 import { exportPreview, startPreviewSite } from '@scripts/preview/previewSite';
 import { tourDeparture, tourPremium } from './dayTours';
+import { tourLimits, tourServerFailures } from './edgeCaseTours';
 import { tourFirstLaunch, tourNight, tourSkies } from './nightTours';
 import { createScreenCapture, type Tour, type Variant, VARIANTS } from './screenCapture';
 
@@ -15,6 +16,8 @@ const TOURS: Record<string, Tour> = {
   night: tourNight,
   departure: tourDeparture,
   premium: tourPremium,
+  serverFailures: tourServerFailures,
+  limits: tourLimits,
   skies: tourSkies,
 };
 

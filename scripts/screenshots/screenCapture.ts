@@ -9,6 +9,7 @@ const LAYOUT_DELAY_MS = 400;
 const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
+  { width: 844, height: 390 },
   { width: 820, height: 1180 },
   { width: 1180, height: 820 },
 ];
