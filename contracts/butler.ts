@@ -1,4 +1,4 @@
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { dateTimeSchema } from './common';
