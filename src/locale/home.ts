@@ -8,7 +8,7 @@ export const HOME_TEXT = {
   precipitation: (percent: number): string => `降水確率 ${percent}%`,
   nextDeparture: '次の出発',
   noDeparture: '出発の予定はありません',
-  noTrips: '明日まで、出かける予定は入っていません。',
+  noTrips: '予定が入ると、ここに表示します。',
   noTripSource: 'カレンダーや通勤を登録すると、家を出る時刻がわかります。',
   unresolvedDeparture: '出発時刻が未定の予定があります',
 };

@@ -23,7 +23,7 @@ export const PLACE_TEXT = {
   savedPlaces: 'よく行く場所',
   savedPlaceCount: (count: number): string => `${count}件`,
   noSavedPlacesTitle: 'よく行く場所はまだありません',
-  savedPlacesHint: '予定の場所が登録した名前と同じなら、自動でその場所を使います。',
+  savedPlacesHint: '予定の場所が登録した名前で始まるときは、自動でその場所を使います。',
   addPlace: '場所を追加',
   editPlace: '場所を編集',
   deletePlace: '場所を削除',

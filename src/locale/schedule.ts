@@ -78,7 +78,9 @@ export const PLAN_TEXT = {
   buffer: '余裕時間',
   monitor: '自動チェック',
   monitorHint: `出発の${RECHECK_LEAD_HOURS}時間前から約${RECHECK_INTERVAL_MIN}分ごとに計算し直し、${ALERT_THRESHOLD_MIN}分以上早まると通知します。`,
-  remainingUses: (count: number): string => `今週はあと${count}件、無料で使えます`,
+  remainingUses: (count: number): string =>
+    count > 0 ? `今週はあと${count}件、無料で使えます` : '今週の無料枠は使い切りました',
+  monitorNeedsNotifications: '出発が早まっても、お知らせできません。',
   breakdown: '時間の内訳',
   ownTravel: '登録した所要時間',
   stationWalk: '徒歩',

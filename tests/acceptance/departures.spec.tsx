@@ -21,23 +21,31 @@ it('check 8: leaves by 07:55 for 09:00 with 40 min of travel, 10 of buffer and s
   expect(screen.getByText('07:55 までに出発')).toBeOnTheScreen();
 });
 
-it('check 9: shows the paywall instead of monitoring a fourth event in a week', async () => {
-  const app = await createTestRuntime();
-  await app.signInWithHome();
-  for (const hour of [11, 13, 15]) {
-    const plan = await app.addEvent(`${hour}時の会議`, `2027-01-13T${hour}:00`);
-    app.monitorController.setMonitoring(plan.id, true);
-  }
-  await app.addEvent('朝礼', '2027-01-13T09:00');
-  await renderApp(app);
-  await tapControl('予定', 'tab');
-  await tapControl(/朝礼/);
+describe('check 9: monitoring a fourth event in a week', () => {
+  beforeEach(async () => {
+    const app = await createTestRuntime();
+    await app.signInWithHome();
+    for (const hour of [11, 13, 15]) {
+      const plan = await app.addEvent(`${hour}時の会議`, `2027-01-13T${hour}:00`);
+      app.monitorController.setMonitoring(plan.id, true);
+    }
+    await app.addEvent('朝礼', '2027-01-13T09:00');
+    await renderApp(app);
+    await tapControl('予定', 'tab');
+    await tapControl(/朝礼/);
 
-  await setSwitch('自動チェック', true);
+    await setSwitch('自動チェック', true);
+  });
 
-  expect(await screen.findByText('7日間 無料で試す')).toBeOnTheScreen();
-  await tapControl('戻る');
-  expect(getControl('自動チェック', 'switch')).not.toBeChecked();
+  it('shows the paywall', async () => {
+    expect(await screen.findByText('7日間 無料で試す')).toBeOnTheScreen();
+  });
+
+  it('leaves the switch off', async () => {
+    await tapControl('戻る');
+
+    expect(getControl('自動チェック', 'switch')).not.toBeChecked();
+  });
 });
 
 it('check 11: keeps the departure time, marked stale, when a recheck fails', async () => {

@@ -57,15 +57,24 @@ it('stays silent at 07:00 after an early ring is stopped and the app relaunched'
   expect(app.notifier.deliveries).toEqual([]);
 });
 
-it('rings a snoozed one-time alarm again at 07:09', async () => {
-  const app = await startNight({ repeatDays: [] });
-  await runAndSettle(() => app.advanceTo('2027-01-13T07:00'));
-  await tapControl('スヌーズ');
-  expect(screen.getByText('07:09 にもう一度鳴らします')).toBeOnTheScreen();
+describe('a one-time alarm snoozed at 07:00', () => {
+  let app;
 
-  await runAndSettle(() => app.advanceTo('2027-01-13T07:09'));
+  beforeEach(async () => {
+    app = await startNight({ repeatDays: [] });
+    await runAndSettle(() => app.advanceTo('2027-01-13T07:00'));
+    await tapControl('スヌーズ');
+  });
 
-  expect(getControl('スヌーズ')).toBeOnTheScreen();
+  it('names the time of its next ring', () => {
+    expect(screen.getByText('07:09 にもう一度鳴らします')).toBeOnTheScreen();
+  });
+
+  it('rings again at 07:09', async () => {
+    await runAndSettle(() => app.advanceTo('2027-01-13T07:09'));
+
+    expect(getControl('スヌーズ')).toBeOnTheScreen();
+  });
 });
 
 it('switches a one-time alarm off on Stop', async () => {

@@ -96,6 +96,14 @@ describe('when the server account cannot be deleted', () => {
     expect(app.store.getState().alarms).toHaveLength(1);
   });
 
+  it('silences an alarm that started to ring before the local deletion', async () => {
+    await runAndSettle(() => app.clock.setNow(parseTime('2027-01-13T07:00')));
+
+    await tapControl('端末のデータだけ削除');
+
+    expect(app.alarmPlayer.playback).toBeNull();
+  });
+
   it("deletes the device's data on request", async () => {
     await tapControl('端末のデータだけ削除');
 

@@ -99,7 +99,7 @@ it('names sign-in as the next step for an event that is unplanned while signed o
 it('says that there is no trip when the linked calendar is empty', async () => {
   await renderApp(await createTestRuntime());
 
-  expect(screen.getByText('明日まで、出かける予定は入っていません。')).toBeOnTheScreen();
+  expect(screen.getByText('予定が入ると、ここに表示します。')).toBeOnTheScreen();
 });
 
 it("names tomorrow's ring as today's after midnight", async () => {

@@ -5,6 +5,7 @@ import {
   getControl,
   renderApp,
   runAndSettle,
+  setSwitch,
   tapControl,
 } from '@tests/support/renderApp';
 import { createTestRuntime, parseTime } from '@tests/support/testRuntime';
@@ -118,4 +119,16 @@ it.each([
   await runAndSettle(() => clock.setNow(parseTime(`2027-01-13T${wallTime}`)));
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('warns that monitoring cannot alert while notifications are blocked', async () => {
+  await openSchedule({}, ({ permissions, lifecycle }) => {
+    permissions.statuses.notifications = 'blocked';
+    lifecycle.setState('active');
+  });
+  await tapControl(/商談/);
+
+  await setSwitch('自動チェック', true);
+
+  expect(screen.getByText('出発が早まっても、お知らせできません。')).toBeOnTheScreen();
 });

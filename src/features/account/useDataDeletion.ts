@@ -12,7 +12,7 @@ interface DataDeletion {
 }
 
 export function useDataDeletion(): DataDeletion {
-  const { accountController, services } = useRuntime();
+  const { accountController, sessionController, services } = useRuntime();
   const runAction = useActionRunner();
   const hasAccount = useAppState((state) => state.account !== null);
 
@@ -33,7 +33,10 @@ export function useDataDeletion(): DataDeletion {
 
   const deletion = useMutation({
     async mutationFn() {
-      if (!hasAccount || (await deleteServerAccount())) await accountController.deleteLocalData();
+      if (hasAccount && !(await deleteServerAccount())) return;
+      // An alarm can start to ring during the request, and would have no Stop after the reset.
+      sessionController.finishSession();
+      await accountController.deleteLocalData();
     },
   });
 

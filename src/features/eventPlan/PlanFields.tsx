@@ -6,6 +6,7 @@ import { ListRow } from '~/components/list/ListRow';
 import { ToggleRow } from '~/components/list/ToggleRow';
 import { countRemainingFreeUses } from '~/domain/entitlement/monitorQuota';
 import { BUFFER_RANGE } from '~/domain/settings';
+import { PermissionNotice } from '~/features/permissions/PermissionNotice';
 import { TravelModeControl } from '~/features/places/TravelModeControl';
 import { useIsPremium } from '~/features/premium/useIsPremium';
 import { useActionRunner } from '~/hooks/useActionRunner';
@@ -62,6 +63,9 @@ export function PlanFields({ plan, onSearch }: PlanSectionProps): ReactNode {
           onChange={(monitor) => runAction(() => setMonitoring(monitor))}
         />
       </GroupedList>
+      {plan.monitor && (
+        <PermissionNotice kind="notifications" message={PLAN_TEXT.monitorNeedsNotifications} />
+      )}
     </>
   );
 }

@@ -9,10 +9,16 @@ import type { PermissionKind } from '~/services/permissions';
 interface PermissionNoticeProps {
   kind: PermissionKind;
   tone?: Tone;
+  /** Replaces the general consequence with the one for this screen. */
+  message?: string;
 }
 
 /** Explains a missing permission, and offers the prompt or the system settings. */
-export function PermissionNotice({ kind, tone = 'warning' }: PermissionNoticeProps): ReactNode {
+export function PermissionNotice({
+  kind,
+  tone = 'warning',
+  message,
+}: PermissionNoticeProps): ReactNode {
   const { permissionController } = useRuntime();
   const runAction = useActionRunner();
   const status = useAppState((state) => state.permissions[kind]);
@@ -24,7 +30,7 @@ export function PermissionNotice({ kind, tone = 'warning' }: PermissionNoticePro
       tone={tone}
       icon={kind}
       title={text.missingTitle}
-      message={text.missingMessage}
+      message={message ?? text.missingMessage}
       action={{
         label: status === 'blocked' ? OPEN_SYSTEM_SETTINGS_TEXT : text.allow,
         onPress: () => runAction(() => permissionController.requestPermission(kind)),
