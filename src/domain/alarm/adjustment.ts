@@ -34,7 +34,7 @@ export function applyManualAdjustment(
 
 /**
  * Moves the occurrence earlier by up to `moveMin`. All automatic moves of one occurrence together
- * exceed neither the delay nor 60 minutes, and none is undone.
+ * exceed neither the delay nor 60 minutes, and none moves the ring later.
  */
 export function applyAutomaticAdjustment(
   alarm: Alarm,
@@ -48,6 +48,13 @@ export function applyAutomaticAdjustment(
     delayMin,
     MAX_AUTOMATIC_ADJUSTMENT_MIN,
   );
-  if (automaticMin <= adjustment.automaticMin) return alarm;
+  if (automaticMin <= Math.max(adjustment.automaticMin, adjustment.undoneMin ?? 0)) return alarm;
   return { ...alarm, adjustment: { ...adjustment, automaticMin, reason } };
+}
+
+export function undoAdjustment(alarm: Alarm): Alarm {
+  const undoneMin = alarm.adjustment?.automaticMin || alarm.adjustment?.undoneMin;
+  if (!alarm.adjustment || !undoneMin) return { ...alarm, adjustment: null };
+  const { date } = alarm.adjustment;
+  return { ...alarm, adjustment: { date, manualMin: 0, automaticMin: 0, reason: null, undoneMin } };
 }

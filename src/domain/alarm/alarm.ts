@@ -36,6 +36,8 @@ const adjustmentSchema = z.object({
   manualMin: z.int().nonnegative(),
   automaticMin: z.int().nonnegative(),
   reason: delayReasonSchema.nullable(),
+  /** An automatic move that the user has undone. Only a larger one is applied again. */
+  undoneMin: z.int().positive().optional(),
 });
 export type Adjustment = z.infer<typeof adjustmentSchema>;
 

@@ -1,4 +1,4 @@
-import { applyManualAdjustment } from '~/domain/alarm/adjustment';
+import { applyManualAdjustment, undoAdjustment } from '~/domain/alarm/adjustment';
 import {
   type Alarm,
   type AlarmSettings,
@@ -64,7 +64,7 @@ export function createAlarmController({ services, store }: ControllerContext): A
     skipNextRing: (alarmId) =>
       commitAlarm(alarmId, (alarm) => skipNextOccurrence(alarm, getCurrentTime(clock))),
     restoreNextRing: (alarmId) =>
-      commitAlarm(alarmId, (alarm) => ({ ...alarm, skippedDate: null, adjustment: null })),
+      commitAlarm(alarmId, (alarm) => ({ ...undoAdjustment(alarm), skippedDate: null })),
     moveRingEarlier: ({ occurrence, moveMin }) =>
       commitAlarm(occurrence.alarmId, (alarm) => applyManualAdjustment(alarm, occurrence, moveMin)),
     setBedtimeReminders(bedtimeReminder) {

@@ -1,4 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { applyAutomaticAdjustment } from '~/domain/alarm/adjustment';
 import { getDepartureDelay } from '~/domain/departure/departure';
 import type { EventPlan } from '~/domain/departure/eventPlan';
@@ -46,7 +45,6 @@ export function createMonitorController(
   const { services, store } = context;
   const { clock } = services;
   const enqueueTask = createTaskQueue();
-  let lastAutomaticMove: unknown[] = [];
 
   /** Returns the quota with `planId` counted, or null when the free limit forbids that. */
   function calculateQuotaAfterUse(planId: string): MonitorQuota | null {
@@ -79,10 +77,7 @@ export function createMonitorController(
   function moveAlarm({ alarm, occurrence, plan, moveMin }: WakeCheck): void {
     const delay = getDepartureDelay(plan.departure);
     const movedAlarm = applyAutomaticAdjustment(alarm, occurrence, moveMin, delay);
-    const move = [alarm.id, alarm.targetTime, occurrence.date, movedAlarm.adjustment?.automaticMin];
-    // The same move comes up twice only after the user has undone it.
-    if (movedAlarm === alarm || shallow(move, lastAutomaticMove)) return;
-    lastAutomaticMove = move;
+    if (movedAlarm === alarm) return;
     store.updateState({ alarms: updateItem(store.getState().alarms, alarm.id, () => movedAlarm) });
   }
 

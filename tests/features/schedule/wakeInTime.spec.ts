@@ -148,15 +148,16 @@ describe('an alarm that follows the schedule', () => {
     expect(getRingTime(app)).toBe('06:50');
   });
 
-  it('does not repeat a move that the user has undone', async () => {
+  it('does not repeat a move that the user has undone, even after a relaunch', async () => {
     const app = await createNightRuntime();
     app.backend.trafficDelayMin = 30;
     await app.advanceTo('2027-01-13T04:05');
 
     app.alarmController.restoreNextRing(app.store.getState().alarms[0].id);
-    await app.advanceTo('2027-01-13T04:25');
+    const relaunchedApp = await app.relaunchApp();
+    await relaunchedApp.advanceTo('2027-01-13T04:25');
 
-    expect(getRingTime(app)).toBe('07:00');
+    expect(getRingTime(relaunchedApp)).toBe('07:00');
   });
 });
 
