@@ -29,16 +29,15 @@ export function createEventTracker(onSound: SoundListener): EventTracker {
 
   function addBurst(burst: Burst, burstClass: BurstClass): void {
     const { frames, pulseFrames, onsetSec, isTruncated } = burst;
-    const span = measureSpan(frames);
+    const span = { ...measureSpan(frames), startSec: onsetSec };
     if (burstClass === 'snore' || burstClass === 'breath') lastBreathEndSec = span.endSec;
     if (burstClass === 'snore') return addSnore(measureSpan(pulseFrames));
     if (burstClass === 'talk') return merger.addSpan('talk', span);
     // The start or end of a long hiss can resemble a rustle, but is not a short sound.
     const isShort = !isTruncated && span.endSec - onsetSec <= THRESHOLDS.maxMovementSec;
-    if (burstClass === 'movement' && isShort) {
-      return merger.addSpan('movement', { ...span, startSec: onsetSec });
-    }
-    if (onsetSec < span.startSec) merger.extendSound(span);
+    if (burstClass === 'movement' && isShort) return merger.addSpan('movement', span);
+    const isContinuation = onsetSec < frames[0].startSec;
+    if (isContinuation) merger.extendSound(span);
     if (burstClass !== 'breath') addUnclassifiedSpan(span);
   }
 

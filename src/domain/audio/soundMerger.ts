@@ -4,8 +4,7 @@ import type { SoundKind } from './types';
 
 type MergedKind = Exclude<SoundKind, 'snore'>;
 
-/** A sound has one kind: the short words of a sentence and the thump of a turn are not noise. */
-const KIND_PRIORITY: Record<MergedKind, number> = { talk: 3, movement: 2, noise: 1 };
+const PRIORITIES = { noise: 1, movement: 2, longNoise: 3, talk: 4 };
 
 export interface SoundMerger {
   addSpan(kind: MergedKind, span: Span): void;
@@ -15,9 +14,19 @@ export interface SoundMerger {
   advanceTime(timeSec: number): void;
 }
 
+/**
+ * A sound takes the kind of its highest priority. The thump of a turn in bed is not noise, and the
+ * first hiss of an appliance is not movement.
+ */
+function getPriority(kind: MergedKind, { startSec, endSec }: Span): number {
+  const isLongNoise = kind === 'noise' && endSec - startSec > THRESHOLDS.maxMovementSec;
+  return PRIORITIES[isLongNoise ? 'longNoise' : kind];
+}
+
 /** Joins bursts in quick succession, such as the barks of a dog, into one sound. */
 export function createSoundMerger(onSound: SoundListener): SoundMerger {
-  let openSound: { kind: MergedKind; span: Span } | null = null;
+  let openSound: { kind: MergedKind; priority: number; span: Span } | null = null;
+  let reportedUntilSec = 0;
 
   function advanceTime(timeSec: number): void {
     if (!openSound) return;
@@ -25,6 +34,7 @@ export function createSoundMerger(onSound: SoundListener): SoundMerger {
     const hasEnded = timeSec - span.endSec > THRESHOLDS.maxSoundGapSec;
     if (!hasEnded && timeSec - span.startSec < THRESHOLDS.maxSoundSec) return;
     openSound = null;
+    reportedUntilSec = span.endSec;
     onSound(kind, span);
   }
 
@@ -35,8 +45,11 @@ export function createSoundMerger(onSound: SoundListener): SoundMerger {
   return {
     addSpan(kind, span) {
       advanceTime(span.startSec);
-      openSound ??= { kind, span };
-      if (KIND_PRIORITY[kind] > KIND_PRIORITY[openSound.kind]) openSound.kind = kind;
+      const priority = getPriority(kind, span);
+      // The start of a very long span has already been reported.
+      const startSec = Math.max(span.startSec, reportedUntilSec);
+      openSound ??= { kind, priority, span: { ...span, startSec } };
+      if (priority > openSound.priority) openSound = { ...openSound, kind, priority };
       extendSound(span);
     },
     extendSound,
