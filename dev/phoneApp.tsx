@@ -7,6 +7,7 @@ import { createApiClient } from '~/services/api/apiClient';
 import { createHttpClient } from '~/services/api/httpClient';
 import { registerBackgroundTask } from '~/services/platform/backgroundTask';
 import { createDeviceServices } from '~/services/platform/createDeviceServices';
+import { ThemeProvider } from '~/theme/ThemeProvider';
 import { FakeBilling } from './billing.fake';
 import { DEV_SERVER_PORT } from './devServerPort';
 import { ControlPanel } from './panel/ControlPanel';
@@ -25,11 +26,11 @@ export function startApp(): void {
 
   if (runtime) registerBackgroundTask(runtime.runBackgroundTask, deviceServices.logError);
   registerRootComponent(() => (
-    <>
+    <ThemeProvider>
       <App runtime={runtime} nativeControls={DEVICE_CONTROLS} />
       {runtime && (
         <ControlPanel listSections={() => listServerSections(runtime, server, billing)} />
       )}
-    </>
+    </ThemeProvider>
   ));
 }

@@ -52,11 +52,17 @@ export function createControllers(context: ControllerContext): Controllers {
   const ringer = createRinger(context);
   const ambientController = createAmbientController(context, entitlementController);
   const previewController = createPreviewController(context, ringer);
+  const sessionController = createSessionController(context, {
+    ringer,
+    ambientController,
+    previewController,
+  });
 
   return {
     accountController: createAccountController(context, {
       notificationController,
       reportController,
+      sessionController,
     }),
     alarmController: createAlarmController(context),
     ambientController,
@@ -73,11 +79,7 @@ export function createControllers(context: ControllerContext): Controllers {
     previewController,
     reportController,
     scheduleController,
-    sessionController: createSessionController(context, {
-      ringer,
-      ambientController,
-      previewController,
-    }),
+    sessionController,
     settingsController: createSettingsController(context),
   };
 }

@@ -28,7 +28,12 @@ function useNeedsOnboarding(): boolean {
 
 /** No route is a native modal, because iOS would draw it above a ringing alarm. */
 export const ROOT_STACK = createNativeStackNavigator({
-  screenOptions: { headerShown: false, title: COMMON_TEXT.appName },
+  // The full-screen back swipe of iOS 26 would take drags from charts and sliders.
+  screenOptions: {
+    fullScreenGestureEnabled: false,
+    headerShown: false,
+    title: COMMON_TEXT.appName,
+  },
   groups: {
     FirstLaunch: { if: useNeedsOnboarding, screens: { Welcome: WelcomeScreen } },
     Main: {

@@ -47,7 +47,8 @@ export function ChartSurface({
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
         accessible
-        role="slider"
+        // iOS derives its adjustable trait from this role only, not from `slider`.
+        accessibilityRole="adjustable"
         aria-label={spokenSummary}
         aria-valuetext={spokenReadout}
         accessibilityActions={STEP_ACTIONS}

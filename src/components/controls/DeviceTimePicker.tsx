@@ -1,8 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { getWallTime } from '~/domain/time/zonedTime';
+import { useAppState } from '~/hooks/useRuntime';
 import { COMMON_TEXT } from '~/locale/common';
 import { joinSpoken } from '~/locale/format';
 import { useColors } from '~/theme/useColors';
@@ -15,6 +16,7 @@ const PICKER_TIME_ZONE = 'UTC';
 /** An inline wheel on iOS; on Android, the time as a button that opens the system dialog. */
 export function DeviceTimePicker({ label, value, onChange }: TimePickerProps): ReactNode {
   const colors = useColors();
+  const isRinging = useAppState((state) => state.session?.state === 'ringing');
   const pickerProps = {
     mode: 'time' as const,
     timeZoneName: PICKER_TIME_ZONE,
@@ -22,6 +24,11 @@ export function DeviceTimePicker({ label, value, onChange }: TimePickerProps): R
     onValueChange: (_event: unknown, date: Date) =>
       onChange(getWallTime(date.getTime(), PICKER_TIME_ZONE)),
   };
+
+  // Android's dialog outlives the component, and would cover Snooze and Stop.
+  useEffect(() => {
+    if (Platform.OS === 'android') return () => void DateTimePickerAndroid.dismiss('time');
+  }, [isRinging]);
 
   function openAndroidDialog(): void {
     DateTimePickerAndroid.open({

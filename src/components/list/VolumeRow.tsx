@@ -41,7 +41,7 @@ export function VolumeRow({
         maximumValue={1}
         step={VOLUME_STEP}
         // The native slider reports single-precision values, which can fall just outside the range.
-        onSlidingComplete={(sliderValue) => onChange(Number(sliderValue.toFixed(2)))}
+        onValueChange={(sliderValue) => onChange(Number(sliderValue.toFixed(2)))}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.fieldBorder}
         thumbTintColor={colors.accent}

@@ -1,4 +1,5 @@
 import type { TravelMode } from '@contracts/travel';
+import { DAY_MS } from '~/domain/time/units';
 import { getSeriesKey } from './calendarEvent';
 import { type Commute, COMMUTE_SERIES } from './commute';
 import { buildDeparture, buildRoute, type Departure, type Route } from './departure';
@@ -140,7 +141,10 @@ export function findConflictingEvent(
     plan.departure.travelMin === 0 ? plan.event.startAt : plan.departure.leaveBy;
   const conflictingPlan = plans.findLast(
     ({ event }) =>
-      event.kind !== 'allDay' && event.startAt < plan.event.startAt && event.endAt > requiredEndAt,
+      event.kind !== 'allDay' &&
+      event.endAt - event.startAt < DAY_MS &&
+      event.startAt < plan.event.startAt &&
+      event.endAt > requiredEndAt,
   );
   return conflictingPlan?.event ?? null;
 }

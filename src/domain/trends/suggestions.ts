@@ -53,8 +53,11 @@ const checkRecurringNoise: SuggestionRule = (night, history) => {
 const checkLoudRoom: SuggestionRule = ({ medianDb }) =>
   medianDb !== null && medianDb >= LOUD_ROOM_DB ? { kind: 'loudRoom', medianDb } : null;
 
-const checkLongLatency: SuggestionRule = ({ latencyMin }) =>
-  latencyMin >= LONG_LATENCY_MIN ? { kind: 'longLatency', latencyMin } : null;
+/** A night without a quiet stretch has no known sleep onset. */
+const checkLongLatency: SuggestionRule = ({ latencyMin, durationMin }) =>
+  latencyMin >= LONG_LATENCY_MIN && latencyMin < durationMin
+    ? { kind: 'longLatency', latencyMin }
+    : null;
 
 const checkIrregularBedtime: SuggestionRule = (_night, history) => {
   const bedtime = calculateTimeStatistics(history.map((night) => night.bedtimeMinuteOfDay));

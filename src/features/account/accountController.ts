@@ -3,6 +3,7 @@ import { FREE_ENTITLEMENT } from '~/domain/entitlement/entitlement';
 import type { ControllerContext } from '~/features/controllerContext';
 import type { NotificationController } from '~/features/notifications/notificationController';
 import type { ReportController } from '~/features/report/reportController';
+import type { SessionController } from '~/features/session/sessionController';
 import { isUnexpectedError } from '~/services/api/ApiError';
 import type { AppState } from '~/state/appStore';
 import { requestRoute } from '~/state/routeRequests';
@@ -21,6 +22,7 @@ export interface AccountController {
 interface AccountDependencies {
   notificationController: NotificationController;
   reportController: ReportController;
+  sessionController: SessionController;
 }
 
 const SIGNED_OUT_STATE: Partial<AppState> = {
@@ -33,7 +35,7 @@ const SIGNED_OUT_STATE: Partial<AppState> = {
 
 export function createAccountController(
   { services, store }: ControllerContext,
-  { notificationController, reportController }: AccountDependencies,
+  { notificationController, reportController, sessionController }: AccountDependencies,
 ): AccountController {
   const { api, tokenStore, logError } = services;
 
@@ -65,6 +67,8 @@ export function createAccountController(
     },
     async deleteLocalData() {
       await tokenStore.deleteToken();
+      // An alarm can start to ring during the deletion, and would have no Stop after the reset.
+      sessionController.finishSession();
       // The IDs outlive the reset until the sync below has cancelled their notifications.
       const { scheduledNotifications } = store.getState();
       store.resetState();

@@ -12,7 +12,7 @@ interface DataDeletion {
 }
 
 export function useDataDeletion(): DataDeletion {
-  const { accountController, sessionController, services } = useRuntime();
+  const { accountController, services } = useRuntime();
   const runAction = useActionRunner();
   const hasAccount = useAppState((state) => state.account !== null);
 
@@ -34,8 +34,7 @@ export function useDataDeletion(): DataDeletion {
   const deletion = useMutation({
     async mutationFn() {
       if (hasAccount && !(await deleteServerAccount())) return;
-      // An alarm can start to ring during the request, and would have no Stop after the reset.
-      sessionController.finishSession();
+
       await accountController.deleteLocalData();
     },
   });

@@ -5,7 +5,7 @@ import { COMMON_TEXT } from '~/locale/common';
 import { PREMIUM_TEXT } from '~/locale/premium';
 
 export function ExpiryNotice(): ReactNode {
-  const { store } = useRuntime();
+  const { entitlementController } = useRuntime();
   const notice = useAppState((state) => state.expiryNotice);
   if (!notice) return null;
   return (
@@ -15,7 +15,7 @@ export function ExpiryNotice(): ReactNode {
       message={PREMIUM_TEXT.expiredMessage(notice.stoppedMonitorCount)}
       action={{
         label: COMMON_TEXT.close,
-        onPress: () => store.updateState({ expiryNotice: null }),
+        onPress: entitlementController.dismissExpiryNotice,
       }}
     />
   );

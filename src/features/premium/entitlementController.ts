@@ -17,6 +17,7 @@ export interface EntitlementController {
   purchaseProduct(productId: ProductId): Promise<PurchaseStatus>;
   /** Resolves with whether the account is premium afterwards. */
   restorePurchases(): Promise<boolean>;
+  dismissExpiryNotice(): void;
 }
 
 /** The quota lists one week. Of the plans that were switched on before it, three are free too. */
@@ -121,6 +122,7 @@ export function createEntitlementController({
       if (checkIsPremium()) return 'purchased';
       return productId === 'trial' ? 'trialUsed' : 'refused';
     },
+    dismissExpiryNotice: () => store.updateState({ expiryNotice: null }),
     async restorePurchases() {
       await confirmWithServer(() => billing.restore());
       return checkIsPremium();

@@ -139,6 +139,10 @@ describe('findConflictingEvent for a departure at 10:10', () => {
     expect(findConflictingEvent(plan, [previousPlan, plan])).toBe(previousPlan.event);
   });
 
+  it('ignores an event that spans several days', () => {
+    expect(findConflictingEvent(plan, [buildPreviousPlan('01-15 18:00'), plan])).toBeNull();
+  });
+
   it('accepts an event that ends in time', () => {
     expect(findConflictingEvent(plan, [buildPreviousPlan('10:10'), plan])).toBeNull();
   });

@@ -43,6 +43,7 @@ describe('listSuggestions', () => {
   it.each<[string, Partial<Night>[]]>([
     ['quiet, regular nights', repeatNight(14)],
     ['an unscored night', [{ score: null, medianDb: 60 }]],
+    ['a night without a known onset', [{ durationMin: 480, latencyMin: 480 }]],
     ['one night of heavy snoring', [{ snoreMin: 200 }]],
     ['snoring more than two weeks ago', [...repeatNight(14), ...repeatNight(5, { snoreMin: 70 })]],
     [
