@@ -1,11 +1,6 @@
 import { convertPowerToDb } from './signal/decibels';
 import { createPitchEstimator, NO_PITCH, type Pitch } from './signal/pitch';
-import {
-  BAND_COUNT,
-  createSpectrumAnalyzer,
-  sumBandPowers,
-  type Spectrum,
-} from './signal/spectrum';
+import { createSpectrumAnalyzer, sumBandPowers, type Spectrum } from './signal/spectrum';
 import { computeSum } from './signal/statistics';
 import { THRESHOLDS } from './thresholds';
 
@@ -36,8 +31,8 @@ type FrameInput = Pick<Frame, 'startSec' | 'levelDbfs' | 'samples' | 'floorPower
 
 export function measureSnrDb(bandPowers: Spectrum, floorPowers: Spectrum): number {
   let sum = 0;
-  for (let band = 0; band < BAND_COUNT; band++) sum += bandPowers[band] / floorPowers[band];
-  return convertPowerToDb(sum / BAND_COUNT);
+  for (let band = 0; band < bandPowers.length; band++) sum += bandPowers[band] / floorPowers[band];
+  return convertPowerToDb(sum / bandPowers.length);
 }
 
 function subtractFloor(bandPowers: Spectrum, floorPowers: Spectrum): Spectrum {

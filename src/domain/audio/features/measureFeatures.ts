@@ -68,12 +68,13 @@ export type FeatureName = keyof typeof FEATURE_FUNCTIONS;
 export type Features = Record<FeatureName, number>;
 
 /** Every feature is a duration or a ratio, so none depends on the microphone's gain. */
-export function measureFeatures(burst: Burst): Features {
-  const segments = { whole: buildSegment(burst.frames), pulse: buildSegment(burst.pulseFrames) };
+export function measureFeatures({ frames, pulseFrames }: Burst): Features {
+  const whole = buildSegment(frames);
+  const pulse = pulseFrames.length === frames.length ? whole : buildSegment(pulseFrames);
   return Object.fromEntries(
     Object.entries(FEATURE_FUNCTIONS).map(([name, measureFeature]) => [
       name,
-      measureFeature(segments),
+      measureFeature({ whole, pulse }),
     ]),
   ) as Features;
 }

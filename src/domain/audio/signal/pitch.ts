@@ -5,7 +5,7 @@ const { floor, sqrt } = Math;
 
 const TRANSFORM_LENGTH = 256;
 const LAGS_PER_SEC = TRANSFORM_LENGTH * BIN_HZ;
-const HARMONIC_BAND_COUNT = findBandIndex(3000);
+const HARMONIC_EDGE_BINS = BAND_EDGE_BINS.slice(0, findBandIndex(3000) + 1);
 const MIN_PITCH_HZ = 65;
 const MAX_PITCH_HZ = 1000;
 const MIN_LAG = floor(LAGS_PER_SEC / MAX_PITCH_HZ);
@@ -50,9 +50,9 @@ export function createPitchEstimator(): (binPowers: Spectrum, floorPowers: Spect
   const magnitudes = new Float64Array(TRANSFORM_LENGTH);
   const transform = new Float64Array(2 * TRANSFORM_LENGTH);
   return (binPowers, floorPowers) => {
-    for (let band = 0; band < HARMONIC_BAND_COUNT; band++) {
-      const startBin = BAND_EDGE_BINS[band];
-      const endBin = BAND_EDGE_BINS[band + 1];
+    for (let band = 0; band < HARMONIC_EDGE_BINS.length - 1; band++) {
+      const startBin = HARMONIC_EDGE_BINS[band];
+      const endBin = HARMONIC_EDGE_BINS[band + 1];
       const noisePower = (OVERSUBTRACTION * floorPowers[band]) / (endBin - startBin);
       for (let bin = startBin; bin < endBin; bin++) {
         const power = binPowers[bin] - noisePower;
