@@ -1,12 +1,12 @@
 // Usage: npm run analyze:audio -- [--playback SOUND_ID] FILE.wav...
 // Runs the app's detector on each file and prints one JSON line per file.
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { getErrorMessage } from '@server/getErrorMessage';
 import { createSoundDetector } from '~/domain/audio/soundDetector';
 import type { DetectedSound } from '~/domain/audio/types';
 import { ALARM_SOUND_IDS, AMBIENT_SOUND_IDS, type SoundId } from '~/domain/sound/catalog';
+import { reportFailure, resolveArgumentPath } from './commandLine';
 import { decodeWav } from './detector/decodeWav';
 import { detectSounds, LEVEL_OFFSET_DB, splitIntoBuffers } from './detector/detectSounds';
 
@@ -18,8 +18,7 @@ function parseSoundId(text: string): SoundId {
 }
 
 function analyzeFile(filePath: string, playbackSoundId: SoundId | null): DetectedSound[] {
-  // npm runs scripts in the package root and puts the caller's directory in INIT_CWD.
-  const audio = decodeWav(readFileSync(resolve(process.env.INIT_CWD ?? '.', filePath)));
+  const audio = decodeWav(readFileSync(resolveArgumentPath(filePath)));
   const detector = createSoundDetector({ levelOffsetDb: LEVEL_OFFSET_DB });
   detector.setPlaybackSound(playbackSoundId);
   return detectSounds(detector, splitIntoBuffers(audio));
@@ -27,11 +26,6 @@ function analyzeFile(filePath: string, playbackSoundId: SoundId | null): Detecte
 
 function roundNumber(_key: string, value: unknown): unknown {
   return typeof value === 'number' ? Number(value.toFixed(2)) : value;
-}
-
-function reportFailure(message: string): void {
-  console.error(message);
-  process.exitCode = 1;
 }
 
 function analyzeArguments(): void {

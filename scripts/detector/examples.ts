@@ -1,9 +1,9 @@
 import { createRandomSource } from '@dev/audio/synthesis';
 import type { Burst } from '~/domain/audio/bursts';
 import { createBurstStream } from '~/domain/audio/burstStream';
-import { measureFeatures, type Features } from '~/domain/audio/features/measureFeatures';
-import { computeSum } from '~/domain/audio/signal/statistics';
+import { type Features, measureFeatures } from '~/domain/audio/features/measureFeatures';
 import type { PcmBuffer } from '~/domain/audio/types';
+import { calculateSum } from '~/domain/statistics';
 import type { Clip } from './clips';
 import { buildTrainingScene } from './scenes';
 
@@ -19,7 +19,7 @@ export interface Example extends Pick<Clip, 'label' | 'source'> {
   prominence: number;
 }
 
-export function listBursts({ samples, sampleRate }: PcmBuffer, isPlaybackActive = false): Burst[] {
+function listBursts({ samples, sampleRate }: PcmBuffer, isPlaybackActive = false): Burst[] {
   const bursts: Burst[] = [];
   const stream = createBurstStream({
     sampleRate,
@@ -40,13 +40,13 @@ function listSceneExamples(
 ): Example[] {
   const bursts = listBursts(scene);
   const amplitudes = bursts.map(({ frames }) =>
-    Math.sqrt(computeSum(frames.map((frame) => frame.power))),
+    Math.sqrt(calculateSum(frames.map((frame) => frame.power))),
   );
   return bursts.map((burst, index) => ({
     label,
     source,
     features: measureFeatures(burst),
-    weight: (sceneWeight * amplitudes[index]) / computeSum(amplitudes),
+    weight: (sceneWeight * amplitudes[index]) / calculateSum(amplitudes),
     prominence: amplitudes[index] / Math.max(...amplitudes),
   }));
 }

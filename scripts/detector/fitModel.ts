@@ -5,7 +5,7 @@ import {
   type WeightedSum,
 } from '~/domain/audio/classifier';
 import type { FeatureName } from '~/domain/audio/features/measureFeatures';
-import { computeSum } from '~/domain/audio/signal/statistics';
+import { calculateSum } from '~/domain/statistics';
 import type { Example } from './examples';
 import { fitLogisticRegression, type Observation } from './logisticRegression';
 
@@ -139,7 +139,7 @@ function fitScore(name: ScoreName, examples: readonly Example[]): WeightedSum {
         NECESSARY_CONDITIONS[name](features),
     );
     const weights = members.map(({ label, weight }) => weight * LABEL_WEIGHTS[label]);
-    const scale = totalWeight / computeSum(weights);
+    const scale = totalWeight / calculateSum(weights);
     return members.map(({ features }, index) => ({
       inputs: featureNames.map((featureName) => features[featureName]),
       isPositive,

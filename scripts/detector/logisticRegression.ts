@@ -1,8 +1,5 @@
-import {
-  computeMean,
-  computeStandardDeviation,
-  computeSum,
-} from '~/domain/audio/signal/statistics';
+import { computeMean, computeStandardDeviation } from '~/domain/audio/signal/statistics';
+import { calculateSum } from '~/domain/statistics';
 
 const ITERATION_COUNT = 200;
 const LEARNING_RATE = 1;
@@ -58,6 +55,6 @@ export function fitLogisticRegression(observations: readonly Observation[]): Reg
     })),
   );
   const coefficients = slopes.map((slope, index) => slope / scales[index]);
-  const bias = intercept - computeSum(coefficients.map((value, index) => value * means[index]));
+  const bias = intercept - calculateSum(coefficients.map((value, index) => value * means[index]));
   return { bias, coefficients };
 }

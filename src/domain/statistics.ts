@@ -1,5 +1,7 @@
-export function calculateSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
+export function calculateSum(values: readonly number[], start = 0, end = values.length): number {
+  let sum = 0;
+  for (let index = start; index < end; index++) sum += values[index];
+  return sum;
 }
 
 /** Returns null for an empty list. */
@@ -17,4 +19,9 @@ export function calculateMedian(values: readonly number[]): number | null {
 
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
+}
+
+/** Returns the nearest-rank quantile, or 0 for no values; `fraction` is in (0, 1]. */
+export function calculateQuantile(values: readonly number[], fraction: number): number {
+  return new Float64Array(values).sort()[Math.ceil(fraction * values.length) - 1] ?? 0;
 }

@@ -1,7 +1,7 @@
+import { calculateSum } from '~/domain/statistics';
 import { convertPowerToDb } from './signal/decibels';
 import { createPitchEstimator, NO_PITCH, type Pitch } from './signal/pitch';
-import { createSpectrumAnalyzer, sumBandPowers, type Spectrum } from './signal/spectrum';
-import { computeSum } from './signal/statistics';
+import { createSpectrumAnalyzer, type Spectrum, sumBandPowers } from './signal/spectrum';
 import { THRESHOLDS } from './thresholds';
 
 const { max } = Math;
@@ -51,7 +51,7 @@ export function createFrameAnalyzer(): (input: FrameInput) => Frame {
     const snrDb = measureSnrDb(inputPowers, floorPowers);
     const isAudible = snrDb >= THRESHOLDS.audibleSnrDb;
     const { harmonicity, pitchHz } = isAudible ? estimatePitch(binPowers, floorPowers) : NO_PITCH;
-    const power = computeSum(bandPowers);
+    const power = calculateSum(bandPowers);
     return {
       startSec,
       levelDbfs,

@@ -1,6 +1,7 @@
+import { calculateQuantile, calculateSum } from '~/domain/statistics';
 import { convertDbToPower, convertPowerToDb } from './signal/decibels';
 import { averageSpectra, type Spectrum } from './signal/spectrum';
-import { computeMean, computeQuantile, computeSum } from './signal/statistics';
+import { computeMean } from './signal/statistics';
 import { THRESHOLDS } from './thresholds';
 
 const PROBES_PER_UPDATE = 10;
@@ -13,7 +14,7 @@ interface Probe {
 
 function estimateRoomFloor(probes: readonly Probe[]): Spectrum {
   const levelsDb = probes.map((probe) => probe.meanLevelDb);
-  const maxDb = computeQuantile(levelsDb, THRESHOLDS.floorQuantile) + THRESHOLDS.floorToleranceDb;
+  const maxDb = calculateQuantile(levelsDb, THRESHOLDS.floorQuantile) + THRESHOLDS.floorToleranceDb;
   return averageSpectra(
     probes.filter((probe) => probe.meanLevelDb <= maxDb).map((probe) => probe.bandPowers),
   );
@@ -24,8 +25,8 @@ function estimateRoomFloor(probes: readonly Probe[]): Spectrum {
  * features of a snore. The loudest probes are left out, because they may be the snore itself.
  */
 function estimatePlaybackFloor(probes: readonly Probe[]): Spectrum {
-  const powers = probes.map((probe) => computeSum(probe.bandPowers));
-  const maxPower = computeQuantile(powers, THRESHOLDS.playbackProbeShare);
+  const powers = probes.map((probe) => calculateSum(probe.bandPowers));
+  const maxPower = calculateQuantile(powers, THRESHOLDS.playbackProbeShare);
   const quietProbes = probes.filter((_, index) => powers[index] <= maxPower);
   const gain = convertDbToPower(THRESHOLDS.playbackFloorMarginDb);
   return probes[0].bandPowers.map(

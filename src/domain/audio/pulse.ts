@@ -1,7 +1,8 @@
+import { calculateQuantile } from '~/domain/statistics';
 import type { Frame } from './frames';
 import { convertDbToPower, convertPowerToDb } from './signal/decibels';
 import { HOP_SEC } from './signal/spectrum';
-import { computeQuantile, smoothSeries } from './signal/statistics';
+import { smoothSeries } from './signal/statistics';
 import { THRESHOLDS } from './thresholds';
 
 /**
@@ -13,7 +14,7 @@ export function selectPulseFrames(frames: readonly Frame[]): readonly Frame[] {
   const levelsDb = smoothSeries(snrPowers, 4).map(convertPowerToDb);
   const peakDb = Math.max(...levelsDb);
   const isLong = frames.length * HOP_SEC > THRESHOLDS.longBurstSec;
-  const halfHeightDb = isLong ? (peakDb - computeQuantile(levelsDb, 0.15)) / 2 : Infinity;
+  const halfHeightDb = isLong ? (peakDb - calculateQuantile(levelsDb, 0.15)) / 2 : Infinity;
   const rangeDb = Math.min(
     THRESHOLDS.maxPulseRangeDb,
     Math.max(THRESHOLDS.minPulseRangeDb, halfHeightDb),

@@ -1,7 +1,7 @@
+import { calculateSum } from '~/domain/statistics';
 import type { Frame } from './frames';
 import { convertDbToPower, convertPowerToDb } from './signal/decibels';
 import { HOP_SEC } from './signal/spectrum';
-import { computeSum } from './signal/statistics';
 import type { SoundKind } from './types';
 
 /** 120 ms, close to the "fast" time constant of a sound level meter. */
@@ -17,7 +17,9 @@ export type SoundListener = (kind: SoundKind, span: Span) => void;
 
 function measurePeakDbfs(frames: readonly Frame[]): number {
   const powers = frames.map((frame) => convertDbToPower(frame.levelDbfs));
-  const sums = powers.map((_, index) => computeSum(powers.slice(index, index + PEAK_FRAME_COUNT)));
+  const sums = powers.map((_, index) =>
+    calculateSum(powers.slice(index, index + PEAK_FRAME_COUNT)),
+  );
   return convertPowerToDb(Math.max(...sums) / PEAK_FRAME_COUNT);
 }
 

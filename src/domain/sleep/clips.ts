@@ -2,7 +2,7 @@ import type { SoundKind } from '~/domain/audio/types';
 import { DAY_MS, HOUR_MS } from '~/domain/time/units';
 import type { Recording, SoundEvent } from './recording';
 
-export const MAX_CLIPS_PER_NIGHT = 50;
+const MAX_CLIPS_PER_NIGHT = 50;
 export const CLIP_RETENTION_DAYS = 30;
 
 /** Six clips an hour spread the nightly limit over eight hours and over all kinds. */

@@ -15,7 +15,7 @@ import {
   sumStageMin,
 } from './stages';
 
-export const NOISE_BEFORE_WAKEUP_MIN = 2;
+const NOISE_BEFORE_WAKEUP_MIN = 2;
 
 /** The summary of an ended session: all that lists, trends and advice need, without samples. */
 export const nightSchema = z.object({

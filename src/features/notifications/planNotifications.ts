@@ -18,7 +18,7 @@ import { listDepartureReminders, listTrafficAlerts } from './departureNotificati
 import { type PlannedNotification, sortByTime } from './plannedNotification';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_PENDING_NOTIFICATION_COUNT = 60;
+const MAX_PENDING_NOTIFICATION_COUNT = 60;
 
 export interface NotificationInput extends Pick<
   AppState,

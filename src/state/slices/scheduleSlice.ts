@@ -12,7 +12,6 @@ const calendarLinkSchema = z.object({
   accountName: z.string(),
   selected: z.boolean(),
 });
-export type CalendarLink = z.infer<typeof calendarLinkSchema>;
 
 const homeForecastSchema = z.object({ forecast: forecastSchema.nullable(), fetchedAt: z.number() });
 

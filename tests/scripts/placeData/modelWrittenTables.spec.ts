@@ -1,12 +1,11 @@
 // Cross-checks the model-written tables against the published stations and municipality points.
-import { computeQuantile } from '@scripts/benchmarks/measurement';
 import { buildLandmarks } from '@scripts/placeData/landmarks';
 import {
+  type PointRow,
   readDistricts,
   readFacilities,
   readMunicipalityPoints,
   readStationAliases,
-  type PointRow,
 } from '@scripts/placeData/modelWrittenTables';
 import { buildMunicipalities, getMunicipality } from '@scripts/placeData/municipalities';
 import { calculateDistanceKm } from '@server/geo/distance';
@@ -14,6 +13,7 @@ import { MunicipalityIndex } from '@server/places/address/MunicipalityIndex';
 import { MultiMap } from '@server/places/MultiMap';
 import { loadPlaceTable } from '@server/places/placeTables';
 import { loadStations, type Station } from '@server/rail/stations';
+import { calculateQuantile } from '~/domain/statistics';
 
 const index = new MunicipalityIndex(loadPlaceTable('municipalities'));
 const stationsByName = new MultiMap<string, Station>();
@@ -38,7 +38,7 @@ it('places half of the facilities within 500 m of their station', () => {
     .filter(({ station }) => station !== '')
     .map(getStationDistanceKm);
 
-  expect(computeQuantile(distancesKm, 0.5)).toBeLessThan(0.5);
+  expect(calculateQuantile(distancesKm, 0.5)).toBeLessThan(0.5);
 });
 
 it('places each landmark and airport within 25 km of its municipal office', () => {

@@ -6,12 +6,12 @@ import {
   computeMean,
   computeMedian,
   computeRms,
-  computeSum,
   detrendSeries,
   mapPairs,
   smoothSeries,
   subtractSeries,
 } from '~/domain/audio/signal/statistics';
+import { calculateSum } from '~/domain/statistics';
 import type { Segment } from './segment';
 
 const { abs, log, max } = Math;
@@ -22,7 +22,7 @@ const ATTACK_RANGE_DB = 18;
 
 function listBandLevelsDb({ frames }: Segment, lowHz: number, highHz: number): number[] {
   const [start, end] = [lowHz, highHz].map(findBandIndex);
-  return frames.map((frame) => convertPowerToDb(computeSum(frame.bandPowers, start, end)));
+  return frames.map((frame) => convertPowerToDb(calculateSum(frame.bandPowers, start, end)));
 }
 
 /** Zero for a sound as long as one inhalation; high for a click or a machine. */
@@ -37,15 +37,15 @@ export function measureSustain({ levelsDb, peakDb }: Segment): number {
 
 /** The steepest rise in 40 ms. Knocks, barks and coughs start at once; friction builds up. */
 export function measureAttackDb({ frames, levelsDb, peakDb }: Segment): number {
-  const restDb = convertPowerToDb(computeSum(frames[0].floorPowers) / 2);
+  const restDb = convertPowerToDb(calculateSum(frames[0].floorPowers) / 2);
   const contourDb = [restDb, restDb, ...levelsDb].map((db) => max(db, peakDb - ATTACK_RANGE_DB));
   return max(...mapPairs(contourDb, 2, (earlierDb, laterDb) => laterDb - earlierDb));
 }
 
 /** Where the energy lies, from 0 at the start to 1 at the end. Low for a decay. */
 export function measureTemporalCentroid({ frames }: Segment): number {
-  const moment = computeSum(frames.map((frame, index) => frame.power * (index + 0.5)));
-  return moment / computeSum(frames.map((frame) => frame.power)) / frames.length;
+  const moment = calculateSum(frames.map((frame, index) => frame.power * (index + 0.5)));
+  return moment / calculateSum(frames.map((frame) => frame.power)) / frames.length;
 }
 
 /** Logarithm of the level's swing at about 2 to 8 Hz, the rate of syllables and strokes. */

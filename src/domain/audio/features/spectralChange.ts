@@ -5,12 +5,12 @@ import {
   computeCorrelation,
   computeMean,
   computeStandardDeviation,
-  computeSum,
   detrendSeries,
   mapPairs,
   smoothSeries,
   subtractSeries,
 } from '~/domain/audio/signal/statistics';
+import { calculateSum } from '~/domain/statistics';
 import type { Segment } from './segment';
 
 const { abs, log, log2, max, sqrt } = Math;
@@ -25,8 +25,8 @@ function listSliceSnrsDb({ frames, slicePowers }: Segment): Spectrum[] {
 }
 
 function computeHellingerDistance(left: Spectrum, right: Spectrum): number {
-  const overlap = computeSum(left.map((power, band) => sqrt(power * right[band])));
-  return sqrt(max(0, 1 - overlap / sqrt(computeSum(left) * computeSum(right))));
+  const overlap = calculateSum(left.map((power, band) => sqrt(power * right[band])));
+  return sqrt(max(0, 1 - overlap / sqrt(calculateSum(left) * calculateSum(right))));
 }
 
 /** Logarithm of the change of spectral shape from one 80 ms slice to the next. */

@@ -7,13 +7,8 @@ import {
   findBandIndex,
   type Spectrum,
 } from '~/domain/audio/signal/spectrum';
-import {
-  computeMean,
-  computeRms,
-  computeSum,
-  detrendSeries,
-  mapPairs,
-} from '~/domain/audio/signal/statistics';
+import { computeMean, computeRms, detrendSeries, mapPairs } from '~/domain/audio/signal/statistics';
+import { calculateSum } from '~/domain/statistics';
 import type { Segment } from './segment';
 
 const { abs, log, max, min } = Math;
@@ -28,7 +23,7 @@ const BAND_WIDTHS_HZ = mapPairs(BAND_EDGES_HZ, 1, (lowHz, highHz) => highHz - lo
 
 export function measureBandShare({ meanPowers }: Segment, lowHz: number, highHz: number): number {
   return (
-    computeSum(meanPowers, findBandIndex(lowHz), findBandIndex(highHz)) / computeSum(meanPowers)
+    calculateSum(meanPowers, findBandIndex(lowHz), findBandIndex(highHz)) / calculateSum(meanPowers)
   );
 }
 

@@ -2,11 +2,11 @@
 import { ANALYSIS_RATE, HOP_LENGTH } from '~/domain/audio/signal/spectrum';
 import {
   computeMean,
-  computeQuantile,
   computeRms,
   detrendSeries,
   smoothSeries,
 } from '~/domain/audio/signal/statistics';
+import { calculateQuantile } from '~/domain/statistics';
 import type { Segment } from './segment';
 
 const { log, max, sqrt } = Math;
@@ -135,5 +135,5 @@ export function measureImpulsiveness(segment: Segment): number {
     const [secondMoment, fourthMoment] = sumSlopeMoments(samples, start, HOP_LENGTH);
     return (HOP_LENGTH * fourthMoment) / secondMoment ** 2;
   });
-  return log(computeQuantile(kurtoses, 0.9));
+  return log(calculateQuantile(kurtoses, 0.9));
 }

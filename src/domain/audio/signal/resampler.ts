@@ -1,4 +1,4 @@
-import { computeSum } from './statistics';
+import { calculateSum } from '~/domain/statistics';
 
 const { PI, abs, ceil, cos, floor, max, sin } = Math;
 
@@ -22,7 +22,7 @@ function createKernel(tapCount: number, phase: number, lobeLength: number): Floa
     if (abs(angle) >= PI * LOBE_COUNT) return 0;
     return (sin(angle) / angle) * cos(angle / (2 * LOBE_COUNT)) ** 2;
   });
-  const gain = computeSum(taps);
+  const gain = calculateSum(taps);
   return Float64Array.from(taps, (tap) => tap / gain);
 }
 

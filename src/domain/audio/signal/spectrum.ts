@@ -1,5 +1,5 @@
 import FFT from 'fft.js';
-import { computeSum } from './statistics';
+import { calculateSum } from '~/domain/statistics';
 
 /** Every input is resampled to this rate, so that no feature depends on the device's rate. */
 export const ANALYSIS_RATE = 12_800;
@@ -18,7 +18,7 @@ export const BAND_EDGES_HZ = [
 ];
 export const BAND_EDGE_BINS = BAND_EDGES_HZ.map((edgeHz) => edgeHz / BIN_HZ);
 export const BAND_COUNT = BAND_EDGES_HZ.length - 1;
-export const BIN_COUNT = BAND_EDGE_BINS[BAND_COUNT];
+const BIN_COUNT = BAND_EDGE_BINS[BAND_COUNT];
 
 /** One value for each FFT bin or for each band. */
 export type Spectrum = readonly number[];
@@ -55,7 +55,7 @@ export function createSpectrumAnalyzer(): (samples: Float64Array) => Spectrum {
 export function sumBandPowers(binPowers: Spectrum): Spectrum {
   const bandPowers = new Array<number>(BAND_COUNT);
   for (let band = 0; band < BAND_COUNT; band++) {
-    bandPowers[band] = computeSum(binPowers, BAND_EDGE_BINS[band], BAND_EDGE_BINS[band + 1]);
+    bandPowers[band] = calculateSum(binPowers, BAND_EDGE_BINS[band], BAND_EDGE_BINS[band + 1]);
   }
   return bandPowers;
 }

@@ -1,14 +1,10 @@
-const { ceil, max, min, sqrt } = Math;
+import { calculateMean, calculateQuantile, calculateSum } from '~/domain/statistics';
 
-export function computeSum(values: readonly number[], start = 0, end = values.length): number {
-  let sum = 0;
-  for (let index = start; index < end; index++) sum += values[index];
-  return sum;
-}
+const { max, min, sqrt } = Math;
 
 /** Returns 0 for no values. */
 export function computeMean(values: readonly number[]): number {
-  return values.length === 0 ? 0 : computeSum(values) / values.length;
+  return calculateMean(values) ?? 0;
 }
 
 export function computeStandardDeviation(values: readonly number[]): number {
@@ -16,13 +12,8 @@ export function computeStandardDeviation(values: readonly number[]): number {
   return computeRms(values.map((value) => value - mean));
 }
 
-/** Returns the nearest-rank quantile, or 0 for no values; `fraction` is in (0, 1]. */
-export function computeQuantile(values: readonly number[], fraction: number): number {
-  return new Float64Array(values).sort()[ceil(fraction * values.length) - 1] ?? 0;
-}
-
 export function computeMedian(values: readonly number[]): number {
-  return computeQuantile(values, 0.5);
+  return calculateQuantile(values, 0.5);
 }
 
 /** Returns the share of `items` that satisfy `predicate`, or 0 for no items. */
@@ -55,7 +46,7 @@ export function smoothSeries(values: readonly number[], radius: number): number[
   return values.map((_, index) => {
     const start = max(0, index - radius);
     const end = min(values.length, index + radius + 1);
-    return computeSum(values, start, end) / (end - start);
+    return calculateSum(values, start, end) / (end - start);
   });
 }
 
