@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Coordinate } from '@contracts/common';
-import { loadLandMap, type LandMap } from '@server/geo/LandMap';
+import { type LandMap, loadLandMap } from '@server/geo/LandMap';
 import { PointIndex } from '@server/geo/PointIndex';
 
 /** Distance along streets divided by straight-line distance. */
@@ -27,10 +27,12 @@ export interface RoadNetwork {
   nodes: RoadNode[];
   ordinaryNodeIndex: PointIndex<RoadNode>;
   landMap: LandMap;
+  /** A memo: one transit trip searches several bus routes from the same point to known platforms. */
+  entryNodesByPoint: WeakMap<Coordinate, RoadNode[]>;
 }
 
 export function loadRoadNetwork(): RoadNetwork {
   const nodes: RoadNode[] = JSON.parse(readFileSync(ROAD_NODES_PATH, 'utf8'));
   const ordinaryNodeIndex = new PointIndex(nodes.filter((node) => !node.expressway));
-  return { nodes, ordinaryNodeIndex, landMap: loadLandMap() };
+  return { nodes, ordinaryNodeIndex, landMap: loadLandMap(), entryNodesByPoint: new WeakMap() };
 }

@@ -85,19 +85,21 @@ export function findRoadRoute(
 }
 
 /** Returns the `component` of the roads at `point`, or undefined at sea. */
-export function findRoadComponent(
-  { ordinaryNodeIndex, landMap }: RoadNetwork,
-  point: Coordinate,
-): number | undefined {
-  return ordinaryNodeIndex
-    .findNearest(point, ENTRY_NODE_LIMITS)
-    .find((node) => landMap.isOverLand(point, node))?.component;
+export function findRoadComponent(network: RoadNetwork, point: Coordinate): number | undefined {
+  return findEntryNodes(network, point).at(0)?.component;
 }
 
-function findEntryNodes(network: RoadNetwork, point: Coordinate): RoadNode[] {
-  return network.ordinaryNodeIndex
-    .findNearest(point, ENTRY_NODE_LIMITS)
-    .filter((node) => network.landMap.isOverLand(point, node));
+function findEntryNodes(
+  { ordinaryNodeIndex, landMap, entryNodesByPoint }: RoadNetwork,
+  point: Coordinate,
+): RoadNode[] {
+  const entryNodes =
+    entryNodesByPoint.get(point) ??
+    ordinaryNodeIndex
+      .findNearest(point, ENTRY_NODE_LIMITS)
+      .filter((node) => landMap.isOverLand(point, node));
+  entryNodesByPoint.set(point, entryNodes);
+  return entryNodes;
 }
 
 function relaxEdges(
