@@ -52,6 +52,7 @@ export function applyAutomaticAdjustment(
   return { ...alarm, adjustment: { ...adjustment, automaticMin, reason } };
 }
 
+/** Keeps the size of an undone automatic move, so that the next recheck does not repeat it. */
 export function undoAdjustment(alarm: Alarm): Alarm {
   const undoneMin = alarm.adjustment?.automaticMin || alarm.adjustment?.undoneMin;
   if (!alarm.adjustment || !undoneMin) return { ...alarm, adjustment: null };

@@ -44,6 +44,14 @@ export function isCommuteEvent(event: PlannedEvent): boolean {
   return getSeriesKey(event) === getSeriesKey(COMMUTE_SERIES);
 }
 
+export function isMultiDayEvent({ startAt, endAt }: PlannedEvent): boolean {
+  return endAt - startAt >= DAY_MS;
+}
+
+export function isUpcomingTrip({ kind, startAt }: PlannedEvent, now: number): boolean {
+  return kind === 'trip' && startAt > now;
+}
+
 function getTravelMode(event: PlannedEvent, { commute, tripChoices }: PlanContext): TravelMode {
   if (commute && isCommuteEvent(event)) return commute.mode;
   return findChoice(tripChoices.modes, getSeriesKey(event)) ?? DEFAULT_TRAVEL_MODE;
@@ -142,7 +150,7 @@ export function findConflictingEvent(
   const conflictingPlan = plans.findLast(
     ({ event }) =>
       event.kind !== 'allDay' &&
-      event.endAt - event.startAt < DAY_MS &&
+      !isMultiDayEvent(event) &&
       event.startAt < plan.event.startAt &&
       event.endAt > requiredEndAt,
   );

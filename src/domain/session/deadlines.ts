@@ -10,6 +10,7 @@ import { DAY_MS, MINUTE_MS } from '~/domain/time/units';
 import type { CurrentTime } from '~/domain/time/zonedTime';
 import {
   calculateRingTimeoutAt,
+  hasRung,
   MAX_SESSION_MIN,
   type SessionEvent,
   type SleepSession,
@@ -71,10 +72,6 @@ export function getLatestWakeAt(
 ): number {
   const targetAt = findFollowedOccurrence(alarms, startedAt, timeZone)?.targetAt ?? Infinity;
   return Math.min(targetAt, startedAt + MAX_SESSION_MIN * MINUTE_MS);
-}
-
-function hasRung(session: SleepSession, occurrence: Occurrence): boolean {
-  return session.occurrences.some((rung) => isSameOccurrence(rung, occurrence));
 }
 
 /** Returns the rings of targets that travel has skipped, even to before the session's start. */

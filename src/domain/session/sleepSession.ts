@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type Alarm, type AlarmSettings, DEFAULT_ALARM_SETTINGS } from '~/domain/alarm/alarm';
-import { type Occurrence, occurrenceSchema } from '~/domain/alarm/occurrence';
+import { isSameOccurrence, type Occurrence, occurrenceSchema } from '~/domain/alarm/occurrence';
 import { MINUTE_MS } from '~/domain/time/units';
 
 export const SNOOZE_MIN = 9;
@@ -52,6 +52,10 @@ export function createSleepSession(
     unansweredRingCount: 0,
     playbackStalledAt: null,
   };
+}
+
+export function hasRung(session: SleepSession, occurrence: Occurrence): boolean {
+  return session.occurrences.some((rung) => isSameOccurrence(rung, occurrence));
 }
 
 export function isAlarmMissed(session: SleepSession): boolean {

@@ -1,8 +1,8 @@
 import { type Alarm, isOneTimeAlarm } from '~/domain/alarm/alarm';
-import { isSameOccurrence, iterateOccurrences, type Occurrence } from '~/domain/alarm/occurrence';
+import { iterateOccurrences, type Occurrence } from '~/domain/alarm/occurrence';
 import type { EventPlan } from '~/domain/departure/eventPlan';
 import { findSkippedOccurrence, getLatestWakeAt } from '~/domain/session/deadlines';
-import { RING_TIMEOUT_MIN, type SleepSession } from '~/domain/session/sleepSession';
+import { hasRung, RING_TIMEOUT_MIN, type SleepSession } from '~/domain/session/sleepSession';
 import { MINUTE_MS } from '~/domain/time/units';
 import type { CurrentTime } from '~/domain/time/zonedTime';
 import { NOTIFICATION_TEXT } from '~/locale/notifications';
@@ -37,7 +37,7 @@ interface AlarmNotifications {
 /** A snooze that ends before the target leaves the target's backup in place. */
 function isReplacedBySnooze(occurrence: Occurrence, session: SleepSession | null): boolean {
   if (!session?.snoozeEndAt || occurrence.targetAt > session.snoozeEndAt) return false;
-  return session.occurrences.some((rung) => isSameOccurrence(rung, occurrence));
+  return hasRung(session, occurrence);
 }
 
 function planAlarmNotifications(

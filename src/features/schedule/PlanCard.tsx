@@ -6,7 +6,7 @@ import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
 import { IconLabel } from '~/components/IconLabel';
 import { Row } from '~/components/layout/Row';
-import { type EventPlan, hasDeparture } from '~/domain/departure/eventPlan';
+import { type EventPlan, hasDeparture, isUpcomingTrip } from '~/domain/departure/eventPlan';
 import { getUnresolvedReason } from '~/domain/departure/planState';
 import { useAppState } from '~/hooks/useRuntime';
 import { joinDetails } from '~/locale/format';
@@ -32,14 +32,12 @@ export const PlanCard = memo(function PlanCard({ plan, onOpen }: PlanCardProps):
   const { event } = plan;
   const times = useAppState(({ timeZone }) => formatEventTimes(event, timeZone));
   const progress = useAppState(({ displayedAt }) => describeEventProgress(event, displayedAt));
-  const isUpcomingTrip = useAppState(
-    ({ displayedAt }) => event.kind === 'trip' && event.startAt > displayedAt,
-  );
+  const canOpenPlan = useAppState(({ displayedAt }) => isUpcomingTrip(event, displayedAt));
   const reason = getUnresolvedReason(plan, useAppState(selectServerAccess));
   const location = describeLocation(plan);
 
   return (
-    <Card onPress={isUpcomingTrip ? () => onOpen(plan.id) : undefined} style={styles.card}>
+    <Card onPress={canOpenPlan ? () => onOpen(plan.id) : undefined} style={styles.card}>
       <Row>
         <View style={FLEX.fill}>
           <AppText variant="note" color="secondaryText">
@@ -57,9 +55,9 @@ export const PlanCard = memo(function PlanCard({ plan, onOpen }: PlanCardProps):
             />
           )}
         </View>
-        {isUpcomingTrip && <Icon name="forward" size="small" />}
+        {canOpenPlan && <Icon name="forward" size="small" />}
       </Row>
-      {isUpcomingTrip &&
+      {canOpenPlan &&
         (hasDeparture(plan) ? (
           <DepartureSummary plan={plan} />
         ) : (

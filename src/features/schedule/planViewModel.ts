@@ -4,6 +4,7 @@ import type { Tone } from '~/components/tones';
 import {
   type EventPlan,
   findConflictingEvent,
+  isMultiDayEvent,
   type PlanWithDeparture,
 } from '~/domain/departure/eventPlan';
 import type { PlannedEvent } from '~/domain/departure/planRecord';
@@ -14,7 +15,6 @@ import {
 } from '~/domain/departure/planState';
 import { getDayRange, listScheduleDates, overlapsRange } from '~/domain/departure/scheduleRange';
 import type { LocalDate } from '~/domain/time/localDate';
-import { DAY_MS } from '~/domain/time/units';
 import { type CurrentTime, getLocalDate, getToday, getWallTime } from '~/domain/time/zonedTime';
 import {
   formatDate,
@@ -31,9 +31,10 @@ export function getEventTitle({ title }: PlannedEvent): string {
 }
 
 /** Names both dates of an event that lasts a day or more. */
-export function formatEventTimes({ kind, startAt, endAt }: PlannedEvent, timeZone: string): string {
+export function formatEventTimes(event: PlannedEvent, timeZone: string): string {
+  const { kind, startAt, endAt } = event;
   if (kind === 'allDay') return SCHEDULE_TEXT.allDay;
-  const formatTime = endAt - startAt >= DAY_MS ? formatMonthDayAndTime : getWallTime;
+  const formatTime = isMultiDayEvent(event) ? formatMonthDayAndTime : getWallTime;
   const startTime = formatTime(startAt, timeZone);
   return endAt > startAt ? formatTimeRange(startTime, formatTime(endAt, timeZone)) : startTime;
 }

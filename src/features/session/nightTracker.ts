@@ -62,8 +62,7 @@ export function createNightTracker(context: ControllerContext): NightTracker {
     const isMicrophoneStalled =
       recorder !== null &&
       clock.getNow() - recorder.getLastSignalAt() > MICROPHONE_STALL_TIMEOUT_MS;
-    if (isMicrophoneStalled !== store.getState().isMicrophoneStalled)
-      store.updateState({ isMicrophoneStalled });
+    store.updateState({ isMicrophoneStalled });
   }
 
   ticker.subscribeToSeconds(updateStallStatus);

@@ -130,7 +130,7 @@ export function createSessionDevices(
     applyLifecycleChange() {
       applyBrightness();
       ringer.reapplyVolume();
-      void restartStalledMicrophone();
+      restartStalledMicrophone();
     },
   };
 }
